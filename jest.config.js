@@ -1,0 +1,40 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@?expo',
+  'isomorphic-git/http/web',
+  'uuid',
+];
+
+const sharedOptions = {
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`, '/react-native-reanimated/plugin/'],
+};
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'core',
+      testEnvironment: 'node',
+      testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: ['/src/data/platform/', '/test/browser/'],
+      transform: expoPreset.transform,
+      setupFiles: ['<rootDir>/test/setup/removeMissingHermesApis.ts'],
+    },
+    {
+      ...sharedOptions,
+      displayName: 'native',
+      preset: 'jest-expo',
+      resolver: 'react-native-worklets/jest/resolver.js',
+      testMatch: ['**/*.test.tsx', '<rootDir>/src/data/platform/**/*.test.ts'],
+      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup/removeMissingHermesApis.ts'],
+      setupFilesAfterEnv: ['<rootDir>/test/setup/setUpNativeModules.ts'],
+    },
+  ],
+};

@@ -1,0 +1,1 @@
+export type BackupErrorReason = never;

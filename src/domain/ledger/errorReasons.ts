@@ -1,0 +1,2 @@
+export type LedgerErrorReason =
+  'damaged' | 'invalidRecord' | 'pathOccupied' | 'readOnly' | 'recordInConflict' | 'recordMissing';

@@ -1,0 +1,1 @@
+export type MoneyErrorReason = 'empty' | 'malformed' | 'noDecimals' | 'notPositive' | 'tooLarge' | 'tooManyDecimals';

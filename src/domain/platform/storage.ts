@@ -1,0 +1,38 @@
+export interface DirectoryEntry {
+  name: string;
+  isDirectory: boolean;
+}
+
+export interface PathInfo {
+  isDirectory: boolean;
+  byteCount: number;
+}
+
+/**
+ * The app's private files. Paths are relative to the storage root and use `/`, because the absolute location changes
+ * between iOS app updates. Every method that creates a file also creates its parent directories.
+ */
+export interface FileSystem {
+  /** Resolves to undefined if no file exists at `path`. */
+  readFile(path: string): Promise<Uint8Array | undefined>;
+  /** Writes exactly the bytes of the view, in place. Not atomic. */
+  writeFile(path: string, bytes: Uint8Array): Promise<void>;
+  appendFile(path: string, bytes: Uint8Array): Promise<void>;
+  /** Moves a file or a directory. A file at `targetPath` is deleted first, so the replacement is not atomic. */
+  movePath(sourcePath: string, targetPath: string): Promise<void>;
+  /** Deletes a file, or a directory with its content. A missing path is not an error. */
+  deletePath(path: string): Promise<void>;
+  createDirectory(path: string): Promise<void>;
+  /** Resolves to an empty list if no directory exists at `path`. */
+  listDirectory(path: string): Promise<DirectoryEntry[]>;
+  getPathInfo(path: string): Promise<PathInfo | undefined>;
+  /** Returns a URI from which an image view can load the file. */
+  getUri(path: string): Promise<string>;
+}
+
+/** Keys hold only letters, digits, `.`, `-` and `_`, which is what the secure store accepts. */
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
