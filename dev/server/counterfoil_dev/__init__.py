@@ -1,0 +1,1 @@
+"""Local defaults and fakes for the Counterfoil server."""

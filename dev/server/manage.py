@@ -1,0 +1,71 @@
+"""Development commands. Run in server/: `poetry run python ../dev/server/manage.py --help`."""
+
+import os
+import sys
+import tempfile
+from pathlib import Path
+
+import click
+import flask_migrate
+from flask import Flask
+from flask.cli import FlaskGroup
+
+from counterfoil.extensions import get_celery
+from counterfoil_dev.app import create_dev_app
+from counterfoil_dev.prerequisites import check_redis, ensure_database
+
+DEV_SERVER_DIRECTORY = Path(__file__).resolve().parent
+GUNICORN_CONFIG_PATH = DEV_SERVER_DIRECTORY.parents[1] / "server" / "gunicorn.conf.py"
+
+cli = FlaskGroup(
+    create_app=create_dev_app,
+    add_default_commands=False,
+    load_dotenv=False,
+    help="Run the Counterfoil server with local defaults and fake outside services.",
+)
+
+
+def create_checked_app() -> Flask:
+    app = create_dev_app()
+    ensure_database(app)
+    check_redis(app)
+    return app
+
+
+@cli.command("migrate", with_appcontext=False)
+def migrate_database() -> None:
+    """Create the database if it is missing and apply the migrations."""
+    with create_checked_app().app_context():
+        flask_migrate.upgrade()
+    click.echo("The database is up to date.")
+
+
+@cli.command("serve", with_appcontext=False)
+@click.option("--host", envvar="SERVER_HOST", default="127.0.0.1", show_envvar=True)
+@click.option("--port", envvar="SERVER_PORT", default=5050, show_envvar=True)
+def run_server(host: str, port: int) -> None:
+    """Serve HTTP and websockets with the production gunicorn configuration."""
+    create_checked_app()
+    arguments = [
+        f"--config={GUNICORN_CONFIG_PATH}",
+        f"--pythonpath={DEV_SERVER_DIRECTORY}",
+        f"--bind={host}:{port}",
+        "--graceful-timeout=1",
+        "counterfoil_dev.app:create_dev_app('gevent')",
+    ]
+    os.execv(sys.executable, [sys.executable, "-m", "gunicorn", *arguments])
+
+
+@cli.command("worker", with_appcontext=False)
+def run_worker() -> None:
+    """Run the Celery worker with its scheduler."""
+    celery = get_celery(create_checked_app())
+    with tempfile.TemporaryDirectory() as schedule_directory:
+        schedule_option = f"--schedule={schedule_directory}/schedule"
+        celery.worker_main(
+            ["--quiet", "worker", "--beat", schedule_option, "--concurrency=2", "--loglevel=INFO"]
+        )
+
+
+if __name__ == "__main__":
+    cli()

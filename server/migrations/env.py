@@ -1,0 +1,12 @@
+"""Alembic environment. Flask-Migrate runs it inside an application context."""
+
+from alembic import context
+
+from counterfoil.database import db
+
+with db.engine.connect() as connection:
+    context.configure(
+        connection=connection, target_metadata=db.metadata, compare_server_default=True
+    )
+    with context.begin_transaction():
+        context.run_migrations()

@@ -1,0 +1,19 @@
+"""Official, dated exchange rates."""
+
+from dataclasses import dataclass
+
+from flask import Flask
+
+from counterfoil.api import Api
+from counterfoil.config import Environment
+
+
+@dataclass(frozen=True)
+class RatesCollaborators:
+    """Replacements for this package's clients of outside services."""
+
+
+def init_app(
+    app: Flask, api: Api, environment: Environment, collaborators: RatesCollaborators
+) -> None:
+    """Read this package's settings and register its routes, commands and tasks."""
