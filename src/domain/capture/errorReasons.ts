@@ -1,1 +1,1 @@
-export type CaptureErrorReason = never;
+export type CaptureErrorReason = 'phraseEmpty' | 'phraseTooLong';
