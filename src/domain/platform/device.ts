@@ -14,7 +14,9 @@ export interface Cryptography {
 export type Network = Observable<{ isOnline: boolean }>;
 
 /** `inactive` is iOS's state under the app switcher or a system prompt. */
-export type Lifecycle = Observable<{ status: 'active' | 'inactive' | 'background' }>;
+export type LifecycleStatus = 'active' | 'inactive' | 'background';
+
+export type Lifecycle = Observable<{ status: LifecycleStatus }>;
 
 export interface DeviceLocale {
   languageCode: string;
@@ -32,13 +34,15 @@ export interface Permissions {
   requestPermission(kind: PermissionKind): Promise<PermissionStatus>;
 }
 
+export type HapticKind = 'selection' | 'success';
+
 export interface System {
   os: 'ios' | 'android';
   getLocale(): DeviceLocale;
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>;
   openUrl(url: string): Promise<void>;
-  playHaptic(kind: 'selection' | 'success'): void;
+  playHaptic(kind: HapticKind): void;
 }
 
 export interface DeviceLock {

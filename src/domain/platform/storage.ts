@@ -5,6 +5,7 @@ export interface DirectoryEntry {
 
 export interface PathInfo {
   isDirectory: boolean;
+  /** 0 for a directory. */
   byteCount: number;
 }
 
