@@ -1,1 +1,12 @@
-export type StatementErrorReason = never;
+export type StatementErrorReason =
+  | 'emptyFile'
+  | 'fileTooLarge'
+  | 'noTransactions'
+  | 'pdfFile'
+  | 'spreadsheetFile'
+  | 'tooManyColumns'
+  | 'tooManyRows'
+  | 'truncatedFile'
+  | 'unclosedQuote'
+  | 'unknownEncoding'
+  | 'unknownFormat';

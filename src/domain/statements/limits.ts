@@ -1,0 +1,16 @@
+import { AppError } from '../errors';
+
+const MAX_FILE_MEGABYTES = 20;
+export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
+export const MAX_ROW_COUNT = 100_000;
+export const MAX_COLUMN_COUNT = 200;
+
+/** @throws AppError `statements.fileTooLarge` */
+export function assertFileSize(byteCount: number): void {
+  if (byteCount > MAX_FILE_BYTES) throw new AppError('statements.fileTooLarge', { limit: MAX_FILE_MEGABYTES });
+}
+
+/** @throws AppError `statements.tooManyRows` */
+export function assertRowCount(rowCount: number): void {
+  if (rowCount > MAX_ROW_COUNT) throw new AppError('statements.tooManyRows', { limit: MAX_ROW_COUNT });
+}
