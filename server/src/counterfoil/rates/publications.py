@@ -1,0 +1,27 @@
+"""A publication is the set of rates that one publisher issued for one date."""
+
+from collections.abc import Mapping
+from dataclasses import dataclass
+from datetime import date
+from decimal import Decimal
+from enum import StrEnum
+
+EURO_START_DATE = date(1999, 1, 1)
+
+
+class Source(StrEnum):
+    ECB = "ecb"
+    INFOREURO = "inforeuro"
+    PEG = "peg"
+
+
+@dataclass(frozen=True)
+class Publication:
+    source: Source
+    # The first day of the month for InforEuro.
+    date: date
+    units_per_euro: Mapping[str, Decimal]
+
+
+class MalformedFileError(Exception):
+    """A publisher's file does not have the publisher's format."""

@@ -1,0 +1,90 @@
+import datetime
+from typing import TypeAlias
+
+from babel.numbers import list_currencies
+from flask import current_app
+from flask_smorest import Blueprint
+
+from counterfoil.errors import ApiError
+from counterfoil.extensions import limiter
+from counterfoil.rates.clock import get_today
+from counterfoil.rates.resolution import GapReason, Rate
+from counterfoil.rates.schemas import (
+    RateQuerySchema,
+    RateSchema,
+    RateSeriesQuerySchema,
+    RateSeriesSchema,
+)
+from counterfoil.rates.series import load_series
+
+BodyAndHeaders: TypeAlias = tuple[dict[str, object], dict[str, str]]
+
+KNOWN_CURRENCIES = list_currencies()
+FINAL_CACHE_CONTROL = "public, max-age=31536000, immutable"
+PROVISIONAL_CACHE_CONTROL = "public, max-age=300"
+
+blueprint = Blueprint("rates", __name__, description="Official exchange rates")
+
+
+@blueprint.get("/rates")
+@blueprint.doc(operationId="getRate")
+@limiter.limit(lambda: f"{current_app.config['RATES_PER_MINUTE']}/minute")
+@blueprint.arguments(RateQuerySchema, location="query", as_kwargs=True)
+@blueprint.response(200, RateSchema)
+@blueprint.alt_response(404, "NOT_FOUND")
+@blueprint.alt_response(429, "TOO_MANY_REQUESTS")
+def get_rate(base: str, quote: str, date: datetime.date) -> BodyAndHeaders:
+    """Get the rate that applies on a date.
+
+    Error codes: `unknown_currency` (422), `rate_pending` (404, there is no rate yet) and
+    `rate_unavailable` (404, the pair has no official rate on that date).
+    """
+    _require_known_currencies(base, quote)
+    [run] = load_series(base, quote, date, date, get_today())
+    if run.result is GapReason.PENDING:
+        raise ApiError(404, "rate_pending", f"{base}/{quote} has no rate for {date} yet.")
+    if run.result is GapReason.UNAVAILABLE:
+        raise ApiError(404, "rate_unavailable", f"{base}/{quote} has no official rate for {date}.")
+    body = {"base": base, "quote": quote, **_serialize_rate(run.result)}
+    return body, _build_cache_headers(run.result.is_final)
+
+
+@blueprint.get("/rates/series")
+@blueprint.doc(operationId="getRateSeries")
+@limiter.limit(lambda: f"{current_app.config['RATE_SERIES_PER_MINUTE']}/minute")
+@blueprint.arguments(RateSeriesQuerySchema, location="query", as_kwargs=True)
+@blueprint.response(200, RateSeriesSchema)
+@blueprint.alt_response(429, "TOO_MANY_REQUESTS")
+def get_rate_series(
+    base: str, quote: str, start: datetime.date, end: datetime.date
+) -> BodyAndHeaders:
+    """Get the answer of `GET /rates` for every date in a range of up to 50 years.
+
+    Each date from `start` to `end` is in exactly one item of `runs` or `gaps`. Both lists are in
+    date order. Error code: `unknown_currency` (422).
+    """
+    _require_known_currencies(base, quote)
+    runs, gaps = [], []
+    for run in load_series(base, quote, start, end, get_today()):
+        date_range = {"start_date": run.start_date, "end_date": run.end_date}
+        if isinstance(run.result, Rate):
+            runs.append({**date_range, **_serialize_rate(run.result)})
+        else:
+            gaps.append({**date_range, "reason": run.result})
+    is_final = not gaps and all(run["is_final"] for run in runs)
+    body: dict[str, object] = {"base": base, "quote": quote, "runs": runs, "gaps": gaps}
+    return body, _build_cache_headers(is_final)
+
+
+def _require_known_currencies(*currencies: str) -> None:
+    for currency in currencies:
+        if currency not in KNOWN_CURRENCIES:
+            raise ApiError(422, "unknown_currency", f"{currency} is not an ISO 4217 currency code.")
+
+
+def _serialize_rate(rate: Rate) -> dict[str, object]:
+    return {**vars(rate), "value": f"{rate.value:f}"}
+
+
+def _build_cache_headers(is_final: bool) -> dict[str, str]:
+    return {"Cache-Control": FINAL_CACHE_CONTROL if is_final else PROVISIONAL_CACHE_CONTROL}
