@@ -1,12 +1,13 @@
 """The SQLAlchemy extension and the base class of all models."""
 
 from datetime import datetime
+from enum import StrEnum
 from pathlib import Path
 
 from flask import Flask
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, MetaData
+from sqlalchemy import DateTime, Enum, MetaData
 from sqlalchemy.orm import DeclarativeBase, registry
 
 MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
@@ -23,7 +24,13 @@ class Base(DeclarativeBase):
     """Models extend this class, because mypy cannot check subclasses of `db.Model`."""
 
     metadata = MetaData(naming_convention=NAMING_CONVENTION)
-    registry = registry(type_annotation_map={datetime: DateTime(timezone=True)})
+    registry = registry(
+        type_annotation_map={
+            datetime: DateTime(timezone=True),
+            # Stored as text, so that a new member needs no migration.
+            StrEnum: Enum(StrEnum, native_enum=False, length=32),
+        }
+    )
 
 
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from flask import Flask
 
 from counterfoil.api import Api
+from counterfoil.billing import routes
 from counterfoil.config import Environment
 
 
@@ -17,3 +18,4 @@ def init_app(
     app: Flask, api: Api, environment: Environment, collaborators: BillingCollaborators
 ) -> None:
     """Read this package's settings and register its routes, commands and tasks."""
+    api.register_blueprint(routes.blueprint)

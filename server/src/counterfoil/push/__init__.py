@@ -6,6 +6,7 @@ from flask import Flask
 
 from counterfoil.api import Api
 from counterfoil.config import Environment
+from counterfoil.push import routes
 
 
 @dataclass(frozen=True)
@@ -17,3 +18,4 @@ def init_app(
     app: Flask, api: Api, environment: Environment, collaborators: PushCollaborators
 ) -> None:
     """Read this package's settings and register its routes, commands and tasks."""
+    api.register_blueprint(routes.blueprint)
