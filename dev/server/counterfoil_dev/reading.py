@@ -1,16 +1,41 @@
 """Development fakes for `counterfoil.reading`."""
 
+from dataclasses import replace
+
 from flask import Flask
 
 from counterfoil.config import Environment
 from counterfoil.reading import ReadingCollaborators
+from counterfoil.reading.deadline import Deadline
+from counterfoil.reading.reader import Hints, Reader, ReaderInput, UnvalidatedFields
+from counterfoil.reading.settings import create_reader
 
 DEFAULT_ENVIRONMENT: Environment = {}
 
+FIXED_FIELDS_BY_INPUT_KIND = {
+    "voice": {"amount": "-4.20", "currency": "GBP", "payee": "Harbour Coffee"},
+    "text": {"amount": "-18.50", "currency": "GBP", "payee": "Market Hall"},
+}
+
+
+class FakeFallbackReader:
+    """Returns a fixed record for each input kind that `real_reader` does not read."""
+
+    def __init__(self, real_reader: Reader) -> None:
+        self.description = replace(real_reader.description, input_kinds=("photo", "voice", "text"))
+        self._real_reader = real_reader
+
+    def read(
+        self, reader_input: ReaderInput, hints: Hints, deadline: Deadline
+    ) -> UnvalidatedFields:
+        if reader_input.kind in self._real_reader.description.input_kinds:
+            return self._real_reader.read(reader_input, hints, deadline)
+        return {**FIXED_FIELDS_BY_INPUT_KIND[reader_input.kind], "date": hints.today.isoformat()}
+
 
 def create_collaborators(environment: Environment) -> ReadingCollaborators:
-    return ReadingCollaborators()
+    return ReadingCollaborators(reader=FakeFallbackReader(create_reader(environment)))
 
 
 def init_app(app: Flask) -> None:
-    """Register development-only routes and commands."""
+    """Reading has no development-only route or command."""

@@ -62,8 +62,6 @@ def read_input(hints: Hints) -> DraftFields:
 
 
 def _get_reader() -> Reader:
-    if current_app.extensions["reading"] is None:
-        raise ReadingError(ErrorCode.READER_UNAVAILABLE, "READING_PROVIDER_URL is not set.")
     return cast(Reader, current_app.extensions["reading"])
 
 

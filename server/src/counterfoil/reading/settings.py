@@ -3,6 +3,7 @@
 from urllib.parse import urlsplit
 
 from counterfoil.config import ConfigurationError, Environment, get_integer, require_variable
+from counterfoil.reading.ocr.reader import OcrReader
 from counterfoil.reading.provider import ProviderReader, ProviderSettings
 from counterfoil.reading.reader import Reader
 
@@ -17,14 +18,14 @@ PROVIDER_VARIABLES = (
 LOOPBACK_HOSTS = ("localhost", "127.0.0.1", "::1")
 
 
-def create_reader(environment: Environment) -> Reader | None:
-    """Return the provider's reader if any of its variables is set.
+def create_reader(environment: Environment) -> Reader:
+    """Return the provider's reader if any of its variables is set, or else the OCR reader.
 
     Raises:
         ConfigurationError: The provider's variables are incomplete or invalid.
     """
     if not any(environment.get(name) for name in PROVIDER_VARIABLES):
-        return None
+        return OcrReader()
     return ProviderReader(_load_provider_settings(environment))
 
 

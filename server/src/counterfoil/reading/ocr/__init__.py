@@ -1,0 +1,1 @@
+"""Receipt reading by OCR and rules, inside the server process."""

@@ -1,0 +1,100 @@
+"""Classification of a receipt line by the words of its label.
+
+Patterns match the folded letters of a line without spaces, because OCR adds and drops spaces.
+"""
+
+import re
+from enum import Enum, auto
+
+from counterfoil.reading.ocr.origin import CURRENCY_CODES
+from counterfoil.reading.ocr.text import fold_text
+
+
+class Role(Enum):
+    FINAL_TOTAL = auto()
+    TOTAL = auto()
+    # A total keyword among unknown words, which may be a product: "Colgate Total".
+    POSSIBLE_TOTAL = auto()
+    SUBTOTAL = auto()
+    TAX_TABLE_HEADER = auto()
+    ROUNDING = auto()
+    TIP = auto()
+    CASH = auto()
+    CASHLESS_PAYMENT = auto()
+    CHANGE = auto()
+    OTHER = auto()
+
+
+TAX = "(?:tax|gst|sst|hst|vat|mwst|ust|steuer|tva|iva|btw|moms)"
+FINAL_TOTAL = (
+    "grandtotal|nett?total|payable|topay|(?:amount|amt|balance|total)due|rounded|afterround"
+    "|afteradj|zuzahlen|zahlbetrag|endbetrag|endsumme|apayer|ttc|apagar|dapagare|complessivo"
+    "|tebetalen|attbetala|総合計|請求"
+)
+TOTAL = (
+    "tota[li]|totaal|amount|amt|balance|summe|summa|gesamt|betrag|montant|import[eo]|jumlah"
+    "|合[計计]|総[計额額]|[總总][計计]|会[計计]|[買买]上げ?[計计]|現計"
+)
+TOTAL_QUALIFIER = (
+    f"{TAX}(?:es)?|in[ck]l(?:usive|uding|uded|uido|us[ao]?)?|inc|with|after|sales?|bill|invoice"
+    "|order|check|purchase|final|gross|nett?|due|(?:eat|dine)in|take(?:out|away)|items?|count|qty"
+    "|articles?|refund|service|rounding|adj|brutto|rechnungs|factura|general|besar|euros?|rm|of"
+    f"|税込み?|金額|[おご点円]|{CURRENCY_CODES.lower()}"
+)
+
+# The first pattern that matches decides, so each comes before the more general ones.
+ROLE_PATTERNS = [
+    (Role.TAX_TABLE_HEADER, f"{TAX}(?:summary|analysis|breakdown|code)|netto.*brutto|ht.*tva"),
+    (Role.FINAL_TOTAL, "(?:total|amount|amt).*after(?:disc|saving|round|adj)|round(?:ed)?total"),
+    (
+        Role.OTHER,
+        "saving|saved|disc|rabatt|remise|descuento|sconto|値引|割引|points|ポイント|suggest"
+        "|total(?:[qo]ty|quantit|numberof|noof|unit)|点数|対象|cashback|残高"
+        "|(?:card|remaining|previous|opening|available|new)balance",
+    ),
+    (
+        Role.SUBTOTAL,
+        f"su[bs]tota|zwischensumme|soustotal|(?:total|montant)ht|ex[ck]l|ex{TAX}|before|without"
+        "|netto(?!tal)|imponib|小[計计]|税抜",
+    ),
+    (
+        Role.CHANGE,
+        "(?<!ex)change|ruckgeld|wechselgeld|zuruck|rendu|cambio|^resto$|^troco|wisselgeld|^baki"
+        "|[釣钓]|おつり|找[零續]",
+    ),
+    (
+        Role.CASH,
+        "cash(?!ier|ew)|tender|received|gegeben|^bar(?:geld|zahlung|eur|chf)?$|especes|efectivo"
+        "|entregado|contant|tunai|[預预]|[現现]金",
+    ),
+    (
+        Role.CASHLESS_PAYMENT,
+        "visa|master|amex|card|debit|credit|contactless|paid|payment|voucher|karte|carte|^cb"
+        "|tarjeta|pagamento|pagato|クレジット|カード|電子マネー",
+    ),
+    (
+        Role.OTHER,
+        f"(?:total|summe|importe|montant)(?:de|sales)?{TAX}(?!incl)|^(?:sales)?{TAX}|includes"
+        "|includedin|消費税|内税|外税|税[額合]",
+    ),
+    (Role.ROUNDING, "^(?!.*total).*(?:round(?:ing|off|adj)|rundung|arrondi|redondeo|arrotond)"),
+    (Role.TIP, "^(?:add)?tips?(?:amount)?$|gratuity|trinkgeld|pourboire|propina|mancia"),
+]
+MAX_UNKNOWN_LETTER_COUNT = 2
+
+
+def classify_line(text: str) -> Role:
+    folded_text = fold_text(text)
+    # "Total items 3.00" is a count, whereas "Total 3 items 12.00" is an amount.
+    if re.search(r"total\W*items?", folded_text):
+        return Role.OTHER
+    letters = re.sub(r"[\W\d_]", "", re.sub("t[o0]ta[l1]", "total", folded_text))
+    for role, pattern in ROLE_PATTERNS:
+        if re.search(pattern, letters):
+            return role
+    if not re.search(f"{FINAL_TOTAL}|{TOTAL}", letters):
+        return Role.OTHER
+    unknown_letters = re.sub(f"{FINAL_TOTAL}|{TOTAL}|{TOTAL_QUALIFIER}", "", letters)
+    if len(unknown_letters) > MAX_UNKNOWN_LETTER_COUNT:
+        return Role.POSSIBLE_TOTAL
+    return Role.FINAL_TOTAL if re.search(FINAL_TOTAL, letters) else Role.TOTAL
