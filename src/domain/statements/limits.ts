@@ -4,6 +4,7 @@ const MAX_FILE_MEGABYTES = 20;
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
 export const MAX_ROW_COUNT = 100_000;
 export const MAX_COLUMN_COUNT = 200;
+export const MAX_TITLE_ROW_COUNT = 100;
 
 /** @throws AppError `statements.fileTooLarge` */
 export function assertFileSize(byteCount: number): void {

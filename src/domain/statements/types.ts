@@ -2,6 +2,7 @@ import type { DecimalMark } from '../money/parseAmount';
 
 export type StatementFormat = 'csv' | 'ofx' | 'qif' | 'camt053';
 export type DateOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';
+export type Direction = 'outflow' | 'inflow';
 export type SignConvention = 'positiveIsInflow' | 'positiveIsOutflow';
 
 export interface StatementSplit {
@@ -50,15 +51,17 @@ export interface StatementBalance {
   date?: string;
 }
 
-/** The user's answers, keyed by ambiguity code. An answer is ignored where the file itself settles the question. */
+/** The user's answers, keyed by ambiguity code. Only `sign` overrides what the file itself settles. */
 export interface StatementAnswers {
   dateOrder?: DateOrder;
   decimalMark?: DecimalMark;
   sign?: SignConvention;
   /** The direction of rows whose direction column holds an unrecognised word. */
-  unknownDirection?: 'outflow' | 'inflow';
+  unknownDirection?: Direction;
   /** A column index. */
   amountColumn?: number;
+  /** The index of the column that holds money going out, of two unlabelled ones. */
+  debitColumn?: number;
 }
 
 export type AmbiguityCode = keyof StatementAnswers;
@@ -73,6 +76,12 @@ export type Ambiguity = {
     value: string;
   };
 }[AmbiguityCode];
+
+/** A property of the whole file, with the question to ask if `value` is only the likelier reading. */
+export interface Resolution<Value> {
+  value: Value;
+  ambiguity?: Ambiguity;
+}
 
 export const COLUMN_ROLES = [
   'date',
@@ -138,6 +147,14 @@ export interface TableRow {
 
 /** A transaction whose date and amounts are still spelled as in the file. */
 export interface RawEntry extends StatementRow {
+  /** Shown when the entry is skipped. */
+  text: string;
+  payer?: string;
+  debit?: string;
+  credit?: string;
+  direction?: string;
+  fee?: string;
+  balance?: string;
   skipReason?: SkipReason;
 }
 
