@@ -8,11 +8,30 @@ export interface Progress {
 export type ProgressListener = (progress: Progress) => void;
 
 /** Returns a function to await inside a long loop. It yields to the UI thread once a time slice is used up. */
-export function createYielder(): () => Promise<void> | undefined {
+export function createYielder(onYield?: () => void): () => Promise<void> | undefined {
   let sliceStartTime = performance.now();
   async function yieldThread(): Promise<void> {
+    onYield?.();
     await new Promise((resolve) => setTimeout(resolve, 0));
     sliceStartTime = performance.now();
   }
   return () => (performance.now() - sliceStartTime < TIME_SLICE_MS ? undefined : yieldThread());
+}
+
+/** Returns a listener for one phase of a task, which covers the shares `startShare` to `endShare` of the whole. */
+export function scaleProgress(
+  listener: ProgressListener | undefined,
+  startShare: number,
+  endShare: number,
+): ProgressListener {
+  return ({ completedCount, totalCount }) =>
+    listener?.({
+      completedCount: Math.round(totalCount * startShare + completedCount * (endShare - startShare)),
+      totalCount,
+    });
+}
+
+/** For work that nobody waits for, and that its next trigger repeats if it fails. */
+export function runInBackground(task: Promise<unknown>): void {
+  task.catch((error: unknown) => console.warn('A background task failed', error));
 }

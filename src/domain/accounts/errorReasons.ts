@@ -1,1 +1,1 @@
-export type AccountErrorReason = never;
+export type AccountErrorReason = 'balanceNotZero' | 'currencyLocked' | 'inUse';

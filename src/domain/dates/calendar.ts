@@ -2,6 +2,7 @@
 // day has 24 hours, so no result depends on the device's time zone.
 
 export const DAY_IN_MS = 86_400_000;
+export const MAX_DATE = '2999-12-31';
 
 export interface DateParts {
   year: number;

@@ -1,2 +1,9 @@
 export type LedgerErrorReason =
-  'damaged' | 'invalidRecord' | 'pathOccupied' | 'readOnly' | 'recordInConflict' | 'recordMissing';
+  | 'damaged'
+  | 'invalidRecord'
+  | 'pathOccupied'
+  | 'readOnly'
+  | 'recordInConflict'
+  | 'recordMissing'
+  | 'textRequired'
+  | 'textTooLong';

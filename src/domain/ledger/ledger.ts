@@ -10,10 +10,10 @@ export interface RecordChange {
   record: LedgerRecord | undefined;
 }
 
-/** A change to a file that is not a record: new bytes, a blob from the history, or undefined to delete it. */
+/** A change to a file that is not a record: bytes, bytes read on demand, a blob from the history, or a deletion. */
 export interface FileChange {
   path: string;
-  content: Uint8Array | { blobId: string } | undefined;
+  content: Uint8Array | { readBytes(): Promise<Uint8Array> } | { blobId: string } | undefined;
 }
 
 export interface ChangeSet {
@@ -34,7 +34,7 @@ export interface LedgerCommit {
   commitId: string;
   message: string;
   records: RecordVersions[];
-  files: { path: string; previousBlobId: string | undefined }[];
+  files: { path: string; blobId: string | undefined; previousBlobId: string | undefined }[];
 }
 
 export interface InvalidFile extends FileProblem {
@@ -54,8 +54,10 @@ export interface Ledger extends Revisioned {
   findRecord<Kind extends RecordKind>(kind: Kind, id: string): RecordByKind[Kind] | undefined;
   listRecords<Kind extends Exclude<RecordKind, 'transaction'>>(kind: Kind): readonly RecordByKind[Kind][];
   listInvalidFiles(): InvalidFile[];
-  /** Resolves to whether the head commit has a file at `path`, downloaded or not. */
-  hasFile(path: string): Promise<boolean>;
+  /** Returns the ids of the records that cannot be edited until their sync conflict is resolved. */
+  listConflictIds(): string[];
+  /** Resolves to the id of the head commit's file at `path`, downloaded or not. */
+  findBlobId(path: string): Promise<string | undefined>;
   /**
    * Calls `planChanges` under the write lock, so that what it reads is still true when it is committed, and makes
    * one commit. Resolves to undefined if nothing differs. `planChanges` must not use the network.

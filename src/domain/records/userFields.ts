@@ -5,6 +5,21 @@ export const USER_RATE_SOURCE = 'user';
 /** `rateSource` of a rate derived from the amount that a home-currency account was charged. */
 export const CHARGED_RATE_SOURCE = 'charged';
 
+/** The fields of a transaction that are only valid together, so a merge takes them all from one side. */
+export const MONEY_FIELDS: readonly string[] = [
+  'accountAmount',
+  'accountId',
+  'amount',
+  'currency',
+  'homeCurrency',
+  'isAccountAmountEstimated',
+  'kind',
+  'rate',
+  'rateSource',
+  'splits',
+  'transfer',
+];
+
 const AUTOMATIC_FIELDS = [
   'createdAt',
   'createdBy',

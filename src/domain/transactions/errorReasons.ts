@@ -1,1 +1,2 @@
-export type TransactionErrorReason = never;
+export type TransactionErrorReason =
+  'accountRequired' | 'dateRequired' | 'invalidRate' | 'sameAccount' | 'splitsOverTotal' | 'splitsUnderTotal';

@@ -1,0 +1,13 @@
+import type { Unsubscribe } from '../../domain/observable';
+import { combineSubscriptions } from '../../domain/platform/events';
+import type { Services } from '../../domain/services';
+import type { PlanServices } from '../../domain/plan/services';
+import type { FeatureContext } from './featureContext';
+
+export async function createPlanServices(context: FeatureContext): Promise<PlanServices> {
+  return {};
+}
+
+export function startPlan(services: Services): Unsubscribe {
+  return combineSubscriptions([]);
+}

@@ -1,0 +1,38 @@
+import { zlibSync } from 'fflate';
+
+import type { Cryptography } from '../../domain/platform/device';
+import { concatBytes, encodeText, toBuffer } from '../bytes';
+import { GIT_DIRECTORY } from '../files/directories';
+
+export type ObjectType = 'blob' | 'commit' | 'tag' | 'tree';
+
+export interface GitObject {
+  id: string;
+  type: ObjectType;
+  content: Uint8Array;
+}
+
+/** A larger blob is kept out of packs, which are read whole into memory, and is left out of fetches. */
+export const MAX_SMALL_BLOB_BYTE_COUNT = 16_384;
+
+function addObjectHeader(type: ObjectType, content: Uint8Array): Uint8Array {
+  return concatBytes([encodeText(`${type} ${content.length}\0`), content]);
+}
+
+export async function buildObject(
+  cryptography: Cryptography,
+  type: ObjectType,
+  content: Uint8Array,
+): Promise<GitObject> {
+  const digest = await cryptography.computeSha1(addObjectHeader(type, content));
+  return { id: toBuffer(digest).toString('hex'), type, content };
+}
+
+export function getLooseObjectPath(objectId: string): string {
+  return `${GIT_DIRECTORY}/objects/${objectId.slice(0, 2)}/${objectId.slice(2)}`;
+}
+
+/** Uses zlib's stored blocks: a record fills one disk block either way, and a JPEG does not compress. */
+export function encodeLooseObject({ type, content }: GitObject): Uint8Array {
+  return zlibSync(addObjectHeader(type, content), { level: 0 });
+}

@@ -1,0 +1,82 @@
+// Writes git's pack format and version 2 of its index, as described in gitformat-pack(5). No object is a delta.
+import { Buffer } from 'buffer';
+import { buf as computeCrc32 } from 'crc-32';
+import { type ZlibOptions, zlibSync } from 'fflate';
+
+import type { Cryptography } from '../../domain/platform/device';
+import { createYielder } from '../../domain/scheduling';
+import { concatBytes, encodeText, toBuffer } from '../bytes';
+import type { GitObject } from './objects';
+
+const FORMAT_VERSION = 2;
+const INDEX_SIGNATURE = 0xff744f63;
+const TYPE_CODES = { commit: 1, tree: 2, blob: 3, tag: 4 };
+
+interface PackEntry {
+  id: string;
+  offset: number;
+  crc32: number;
+}
+
+export interface Pack {
+  name: string;
+  packBytes: Uint8Array;
+  indexBytes: Uint8Array;
+}
+
+function encodeIntegers(integers: readonly number[]): Uint8Array {
+  const view = new DataView(new ArrayBuffer(integers.length * 4));
+  integers.forEach((integer, index) => view.setUint32(index * 4, integer));
+  return new Uint8Array(view.buffer);
+}
+
+/** The first byte holds the type and 4 bits of the size, each further byte 7 bits; a set top bit means "more". */
+function encodeEntryHeader({ type, content }: GitObject): Uint8Array {
+  const groups = [(TYPE_CODES[type] << 4) | (content.length & 0x0f)];
+  for (let rest = content.length >>> 4; rest > 0; rest >>>= 7) groups.push(rest & 0x7f);
+  return new Uint8Array(groups.map((group, index) => (index < groups.length - 1 ? group | 0x80 : group)));
+}
+
+function encodeIndex(entries: PackEntry[], packChecksum: Uint8Array): Uint8Array {
+  const sortedEntries = [...entries].sort((left, right) => (left.id < right.id ? -1 : 1));
+  const ids = Buffer.from(sortedEntries.map(({ id }) => id).join(''), 'hex');
+  let entryCount = 0;
+  const fanOutTable = Array.from({ length: 256 }, (_, firstByte) => {
+    while (ids[entryCount * 20] === firstByte) entryCount++;
+    return entryCount;
+  });
+  return concatBytes([
+    encodeIntegers([INDEX_SIGNATURE, FORMAT_VERSION, ...fanOutTable]),
+    ids,
+    encodeIntegers(sortedEntries.map(({ crc32 }) => crc32)),
+    encodeIntegers(sortedEntries.map(({ offset }) => offset)),
+    packChecksum,
+  ]);
+}
+
+export async function encodePack(
+  cryptography: Cryptography,
+  objects: readonly GitObject[],
+  compression: ZlibOptions = { level: 0 },
+): Promise<Pack> {
+  const yieldIfDue = createYielder();
+  const header = concatBytes([encodeText('PACK'), encodeIntegers([FORMAT_VERSION, objects.length])]);
+  const chunks = [header];
+  const entries: PackEntry[] = [];
+  let offset = header.length;
+  for (const object of objects) {
+    const chunk = concatBytes([encodeEntryHeader(object), zlibSync(object.content, compression)]);
+    chunks.push(chunk);
+    entries.push({ id: object.id, offset, crc32: computeCrc32(chunk) });
+    offset += chunk.length;
+    await yieldIfDue();
+  }
+  const packBody = concatBytes(chunks);
+  const packChecksum = await cryptography.computeSha1(packBody);
+  const indexBody = encodeIndex(entries, packChecksum);
+  return {
+    name: `pack-${toBuffer(packChecksum).toString('hex')}`,
+    packBytes: concatBytes([packBody, packChecksum]),
+    indexBytes: concatBytes([indexBody, await cryptography.computeSha1(indexBody)]),
+  };
+}

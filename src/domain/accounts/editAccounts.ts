@@ -1,0 +1,90 @@
+import { MAX_DATE } from '../dates/calendar';
+import { AppError } from '../errors';
+import { parseFields, parseRequiredText } from '../forms';
+import { deleteRecord, getRecord, putRecord } from '../ledger/changes';
+import type { LedgerCommit } from '../ledger/ledger';
+import { negateAmount } from '../money/amounts';
+import { type DecimalMark, parseAmount } from '../money/parseAmount';
+import type { Account } from '../records/schemas';
+import type { Services } from '../services';
+import { getBalance } from './balances';
+
+const MAX_NAME_LENGTH = 60;
+
+export type AccountFields = Pick<Account, 'name' | 'type' | 'currency' | 'openingBalance' | 'openingDate'>;
+
+export interface AccountFormValues extends Required<AccountFields> {
+  /** A decimal keypad has no minus key, so the form asks for the sign separately. */
+  isOwed: boolean;
+}
+
+/** An empty opening balance is zero. @throws FormError */
+export function parseAccountForm(values: AccountFormValues, decimalMark: DecimalMark): AccountFields {
+  const { type, currency, isOwed } = values;
+  const { name, openingBalance } = parseFields({
+    name: () => parseRequiredText(values.name, MAX_NAME_LENGTH),
+    openingBalance: () => parseAmount(values.openingBalance.trim() || '0', currency, decimalMark),
+  });
+  const signedBalance = isOwed && !openingBalance.startsWith('-') ? negateAmount(openingBalance) : openingBalance;
+  return { name, type, currency, openingBalance: signedBalance, openingDate: values.openingDate || undefined };
+}
+
+export function hasTransactions({ accounts }: Pick<Services, 'accounts'>, accountId: string): boolean {
+  return accounts.listUsedAccountIds().includes(accountId);
+}
+
+/** Creates or updates the account with `id`. @throws AppError `accounts.currencyLocked` */
+export function saveAccount(
+  services: Pick<Services, 'accounts' | 'ledger'>,
+  { id, fields }: { id: string; fields: AccountFields },
+): Promise<LedgerCommit | undefined> {
+  const { ledger } = services;
+  return ledger.commitChanges(() => {
+    const original = ledger.findRecord('account', id);
+    if (original && original.currency !== fields.currency && hasTransactions(services, id)) {
+      throw new AppError('accounts.currencyLocked');
+    }
+    return {
+      message: `${original ? 'Edit' : 'Add'} account ${fields.name}`,
+      records: [putRecord('account', { id, archived: false, ...original, ...fields })],
+    };
+  });
+}
+
+/** The balance must be zero today and stay so, with no transaction awaiting a rate. */
+export function canArchiveAccount(services: Pick<Services, 'accounts' | 'today'>, account: Account): boolean {
+  return [services.today.getState().date, MAX_DATE]
+    .map((date) => getBalance(services, account, date))
+    .every(({ amountMinor, pendingCount }) => amountMinor === 0 && pendingCount === 0);
+}
+
+/** @throws AppError `accounts.balanceNotZero` */
+export function setAccountArchived(
+  services: Pick<Services, 'accounts' | 'ledger' | 'today'>,
+  { id, archived }: Pick<Account, 'id' | 'archived'>,
+): Promise<LedgerCommit | undefined> {
+  return services.ledger.commitChanges(() => {
+    const account = getRecord(services.ledger, 'account', id);
+    if (archived && !canArchiveAccount(services, account)) throw new AppError('accounts.balanceNotZero');
+    return {
+      message: `${archived ? 'Archive' : 'Unarchive'} account ${account.name}`,
+      records: [putRecord('account', { ...account, archived })],
+    };
+  });
+}
+
+/** @throws AppError `accounts.inUse` if a transaction or a bill names the account. */
+export function deleteAccount(
+  services: Pick<Services, 'accounts' | 'ledger'>,
+  id: string,
+): Promise<LedgerCommit | undefined> {
+  const { ledger } = services;
+  return ledger.commitChanges(() => {
+    const hasBills = ledger.listRecords('bill').some(({ accountId }) => accountId === id);
+    if (hasBills || hasTransactions(services, id)) throw new AppError('accounts.inUse');
+    return {
+      message: `Delete account ${getRecord(ledger, 'account', id).name}`,
+      records: [deleteRecord('account', id)],
+    };
+  });
+}

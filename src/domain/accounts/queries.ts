@@ -1,0 +1,13 @@
+/** In the account's minor units. */
+export interface EntryTotal {
+  amountMinor: number;
+  /** Transactions that are left out because they await a rate. */
+  pendingCount: number;
+}
+
+export interface AccountQueries {
+  /** Sums what the transactions dated up to and including `endDate` add to the account. */
+  sumEntries(accountId: string, endDate: string): EntryTotal;
+  /** Lists every account id that a transaction names, whether or not the ledger has that account. */
+  listUsedAccountIds(): string[];
+}

@@ -1,0 +1,5 @@
+import type { RateCache } from './rateCache';
+
+export interface RateServices {
+  rates: RateCache;
+}
