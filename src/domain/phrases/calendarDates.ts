@@ -11,6 +11,7 @@ export interface DayMatch extends Match<number> {
 /** The longest gap between two leap years. */
 const MAX_LOOKBACK_YEARS = 8;
 const MAX_DAY = 31;
+const MIN_YEAR = 1900;
 
 /** Returns the latest occurrence of `day` in `month` on or before `referenceDate`, unless `year` is given. */
 function resolveDate(day: number, month: number, year: number | undefined, referenceDate: string): string | undefined {
@@ -74,18 +75,19 @@ function readYear(
   const year = readSpokenYear(tokens, start) ?? readInteger(tokens, start);
   if (!year || isPrice(tokens, start, year.end, context)) return undefined;
   const token = tokens[start];
-  if (token?.isJoined && token.word.length === 2 && isSymbol(tokens[dateEnd], "-/'’")) {
-    return { value: expandYear(token.word, context.referenceDate), end: year.end };
-  }
-
-  const age = splitDate(context.referenceDate).year - year.value;
-  if (year.value < 1900 || age < -1) return undefined;
-  // In "rent 1 Jan 1950", a distant year is more likely the amount, unless the phrase has another number.
-  const mayBeAmount = age > MAX_LOOKBACK_YEARS && start === dateEnd && token?.kind === 'number';
+  const isAbbreviated = token?.kind === 'number' && token.word.length === 2;
+  const value = isAbbreviated ? expandYear(token.word, context.referenceDate) : year.value;
+  const age = splitDate(context.referenceDate).year - value;
+  const isRecent = age >= 0 && age <= MAX_LOOKBACK_YEARS;
+  // The last number of "Tesco 24 Dec 25" and "rent 1 Jan 1950" is the amount, since the phrase has no other.
   const hasOtherNumber = tokens.some(
     (other, index) => (index < dateStart || index >= year.end) && (other.kind === 'number' || other.terms.cardinal),
   );
-  return mayBeAmount && !hasOtherNumber ? undefined : year;
+  const mayBeAmount = start === dateEnd && token?.kind === 'number' && !hasOtherNumber;
+  const isYear = isAbbreviated
+    ? token.isJoined || (isRecent && hasOtherNumber)
+    : value >= MIN_YEAR && age >= -1 && (isRecent || !mayBeAmount);
+  return isYear ? { value, end: year.end } : undefined;
 }
 
 function readDayAndMonth(
@@ -93,6 +95,9 @@ function readDayAndMonth(
   start: number,
   context: PhraseContext,
 ): Match<{ day: number; month: number }> | undefined {
+  const holiday = tokens[start]?.terms.holiday;
+  if (holiday) return { value: splitDate(`0000-${holiday.value}`), end: holiday.end };
+
   const leadingDay = readDay(tokens, start, context);
   const month =
     (leadingDay && readNumericTerm(tokens, skipSeparator(tokens, leadingDay.end), 'month')) ??
@@ -128,9 +133,9 @@ function readNumericFields(
   const fields = tokens[start]?.word.split('.') ?? [];
   let end = start + 1;
   if (fields.length === 2) {
-    // "5.1" is an amount, except where the decimal mark is a comma and it is written "5.1." or "am 5.1".
+    // "5.1" is an amount. "on 5.1" is a date, and so is "5.1." where the decimal mark is a comma.
     const hasFinalDot = isSymbol(tokens[end], '.');
-    const isDate = context.decimalMark === ',' && (hasFinalDot || hasPreposition);
+    const isDate = hasPreposition || (hasFinalDot && context.decimalMark === ',');
     return { value: isDate ? fields : [], end: hasFinalDot ? end + 1 : end };
   }
   while (fields.length <= 3 && isSymbol(tokens[end], '/-') && tokens[end]?.isJoined && readDigits(tokens, end + 1)) {

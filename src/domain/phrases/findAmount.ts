@@ -45,6 +45,7 @@ const SCORES = {
 /** Currencies with a minor unit in ISO 4217 that prices do not use. */
 const WHOLE_UNIT_CURRENCIES = ['ARS', 'COP', 'HUF', 'IDR'];
 const MAX_IMPLIED_QUANTITY = 9;
+const MAX_PARTY_SIZE = 4;
 
 function isPlainInteger({ numberText, factor, currency, sign }: AmountCandidate): boolean {
   return !currency && !sign && factor === 1 && /^\d+$/.test(numberText);
@@ -60,11 +61,14 @@ function isPartOfName(tokens: Token[], { start, end, isSpoken }: AmountCandidate
   );
 }
 
-/** Matches the numbers of "un café" and "2 coffees at Nero". In "5 greggs", the plural is the payee. */
+/** Matches the numbers of "un café", "dinner for 2" and "2 coffees at Nero". */
 function isItemCount(tokens: Token[], { start, end, numberText }: AmountCandidate): boolean {
   const item = tokens[end];
   if (tokens[start]?.terms.indefiniteArticle?.end === end) return true;
+  const followsPurpose = tokens[start - 1]?.terms.itemPreposition && followsTerm(tokens, start - 1, ['purpose']);
+  if (followsPurpose && Number(numberText) <= MAX_PARTY_SIZE) return true;
   if (Number(numberText) > MAX_IMPLIED_QUANTITY || !isContentWord(item) || hasUpperCase(item)) return false;
+  // In "5 greggs", the plural is the payee.
   const agreesInNumber = numberText === '1' || item?.word.endsWith('s') === true;
   return agreesInNumber && hasTerm(tokens[end + 1], [...PAYEE_PREPOSITIONS, 'article']);
 }
@@ -74,6 +78,8 @@ function scoreCandidate(tokens: Token[], candidate: AmountCandidate): number {
   const next = tokens[end];
   const isTotal = followsTerm(tokens, start, ['totalMarker']) || next?.terms.totalMarker?.end === tokens.length;
   const baseScore = (isTotal ? SCORES.total : 0) + (isSpoken ? SCORES.spoken : 0);
+  const startsName = isTitleCase(next) && followsTerm(tokens, start, ['venuePreposition']);
+  if (startsName && hasUpperCase(tokens[end - 1])) return 0; // "at 99 Cents Only"
   if (currency) return baseScore + SCORES.currency;
 
   if (next?.terms.measure || isSymbol(next, '%×') || isInsideCompound(tokens, end)) return 0;
@@ -138,9 +144,10 @@ function computeMagnitude(
   return parseAmount(unitPrice.times(quantity).toFixed(), currency, '.');
 }
 
-/** Extends `end` over the rest of a mistyped number such as "£1o5" or "£5-10". */
+/** Extends `end` over the rest of a mistyped number such as "£1o5" or "£5-10". "£5/month" is well formed. */
 function findCompoundEnd(tokens: Token[], end: number): number {
-  return isInsideCompound(tokens, end) ? findCompoundEnd(tokens, end + 1) : end;
+  const isSeparator = tokens[end]?.kind === 'symbol' && tokens[end + 1]?.kind === 'word';
+  return isInsideCompound(tokens, end) && !isSeparator ? findCompoundEnd(tokens, end + 1) : end;
 }
 
 /** Returns the number in `tokens` that is most likely the amount. */

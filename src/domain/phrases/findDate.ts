@@ -8,6 +8,7 @@ import {
   isInsideCompound,
   isSymbol,
   isTitleCase,
+  isVenueNoun,
   type Match,
   PAYEE_PREPOSITIONS,
   scanTokens,
@@ -61,6 +62,13 @@ function readCalendarDate(
 
 /** Returns whether the single date word at `index` starts a payee: "at the Sunday Market", "na Quinta do Lago". */
 function isPayeeStart(tokens: Token[], index: number, hasPreposition: boolean): boolean {
+  if (
+    tokens[index]?.terms.weekday &&
+    !hasPreposition &&
+    isVenueNoun(tokens[index + 1]) &&
+    !isContentWord(tokens[index + 2])
+  )
+    return true;
   const nameStart = tokens[index - 1]?.terms.article ? index - 1 : index;
   if (!followsTerm(tokens, nameStart, PAYEE_PREPOSITIONS)) return false;
   if (nameStart < index) return true;
@@ -78,8 +86,9 @@ function readDate(tokens: Token[], start: number, context: PhraseContext): Found
     readRelativeDate(tokens, index, context.referenceDate);
   if (!date || !isValidDate(date.value) || isInsideCompound(tokens, date.end)) return undefined;
   if (date.end === index + 1 && isPayeeStart(tokens, index, hasPreposition)) return undefined;
-  // The modifier of "at Next Friday" is the payee.
-  if (tokens[start]?.terms.dateModifier && followsTerm(tokens, start, ['venuePreposition'])) return undefined;
+  // "at 7/11" and "at Next Friday" start with the payee.
+  const mayBePayee = tokens[start]?.kind === 'number' || tokens[start]?.terms.dateModifier;
+  if (mayBePayee && followsTerm(tokens, start, ['venuePreposition'])) return undefined;
   return { value: date.value, start, end: skipTerm(tokens, date.end, 'dayPeriod') };
 }
 

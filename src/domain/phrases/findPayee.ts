@@ -1,6 +1,16 @@
 import type { PhraseContext } from './phraseContext';
 import { type Preposition, type Segment, type SegmentedPhrase, trimSegment } from './segments';
-import { getSpanText, hasUpperCase, isInsideCompound, selectBest, skipTerm, type Span, type Token } from './tokens';
+import {
+  getSpanText,
+  hasTerm,
+  hasUpperCase,
+  isInsideCompound,
+  isVenueNoun,
+  selectBest,
+  skipTerm,
+  type Span,
+  type Token,
+} from './tokens';
 
 /** How likely a segment is the payee, by its preposition and by whether it has a capital. Zero rules it out. */
 const PAYEE_SCORES: Record<Preposition | 'none', { capitalized: number; lowerCase: number }> = {
@@ -31,11 +41,23 @@ function isItemList(tokens: Token[], { start, end }: Span): boolean {
   return true;
 }
 
+/** Matches "January rent", "for January" and "January salary", but not the person in "paid April". */
+function isBillingPeriod(tokens: Token[], { start, end, preposition }: Segment): boolean {
+  if (!tokens[start]?.terms.month || !isItemList(tokens, { start: start + 1, end })) return false;
+  return (
+    preposition === 'itemPreposition' ||
+    preposition === 'genitivePreposition' ||
+    hasTerm(tokens[start + 1], ['purpose', 'incomeNoun'])
+  );
+}
+
 function scoreSegment(tokens: Token[], segment: Segment, context: PhraseContext): number {
   const { start, end, preposition } = segment;
   const segmentTokens = tokens.slice(start, end);
   const isNoun = context.capitalizesNouns && preposition === 'itemPreposition';
   const isCapitalized = !isNoun && segmentTokens.some(hasUpperCase);
+  if (!preposition && tokens[start]?.terms.carrier?.end === end) return PAYEE_SCORES.venuePreposition.capitalized;
+  if (isBillingPeriod(tokens, segment)) return 0;
   if (isItemList(tokens, segment)) {
     if (preposition !== 'venuePreposition') return 0;
     // "at 76" may be a name, whereas "en gasolina" is what was bought.
@@ -48,7 +70,7 @@ function scoreSegment(tokens: Token[], segment: Segment, context: PhraseContext)
 function findNameStart(tokens: Token[], { start, end, preposition }: Segment): number {
   if (preposition) return start;
   const purposeEnd = skipTerm(tokens, start, 'purpose');
-  if (purposeEnd > start && purposeEnd < end) return purposeEnd;
+  if (purposeEnd > start && purposeEnd < end && !isVenueNoun(tokens[purposeEnd])) return purposeEnd;
   const capitalIndex = tokens.findIndex((token, index) => index >= start && index < end && hasUpperCase(token));
   const followsWord = capitalIndex > start && tokens[capitalIndex - 1]?.kind === 'word';
   return followsWord && !isInsideCompound(tokens, capitalIndex) ? capitalIndex : start;

@@ -72,7 +72,8 @@ export function readWeekdayDate(tokens: Token[], start: number, referenceDate: s
   const leadingWeek = readPeriodOffset(tokens, start);
   const leadingModifier = readNumericTerm(tokens, start, 'dateModifier');
   const weekdayStart = leadingWeek ? skipTerm(tokens, leadingWeek.end, 'datePreposition') : leadingModifier?.end;
-  const weekday = readNumericTerm(tokens, weekdayStart ?? start, 'weekday');
+  const weekday =
+    readNumericTerm(tokens, start, 'weekday') ?? readNumericTerm(tokens, weekdayStart ?? start, 'weekday');
   if (!weekday) return undefined;
 
   const offsetInWeek = weekday.value - getWeekday(referenceDate);

@@ -67,9 +67,10 @@ function isPartOfName(
       return (
         !isFirstWord && (isInPayee || (followsCapital && !tokens[index - 1]?.terms.purpose) || !hasUpperCase(next))
       );
-    case 'venuePreposition':
-    case 'recipientPreposition': // "chez Au Bon Pain"
+    case 'venuePreposition': // "chez Au Bon Pain"
       return isInPayee && isCapitalized && isTitleCase(next);
+    case 'recipientPreposition': // "at Coffee to Go"
+      return segment.preposition === 'venuePreposition' && (isCapitalized || followsCapital) && isTitleCase(next);
     case 'locationPreposition':
     case 'itemPreposition': {
       // "at Food For Thought", "at Jack in the Box"

@@ -85,6 +85,10 @@ export function isTitleCase(token: Token | undefined): boolean {
   return hasUpperCase(token) && token?.text !== token?.text.toUpperCase();
 }
 
+export function isVenueNoun(token: Token | undefined): boolean {
+  return token?.terms.venueNoun !== undefined && isTitleCase(token);
+}
+
 function isAlphanumeric(token: Token | undefined): boolean {
   return token?.kind === 'word' || token?.kind === 'number';
 }
@@ -93,7 +97,7 @@ function isAlphanumeric(token: Token | undefined): boolean {
 export function isInsideCompound(tokens: Token[], index: number): boolean {
   const previous = tokens[index - 1];
   const token = tokens[index];
-  if (!previous || !token?.isJoined) return false;
+  if (!previous || previous.kind === 'consumed' || !token?.isJoined) return false;
   if (isSymbol(previous, '-&/')) return previous.isJoined && isAlphanumeric(tokens[index - 2]);
   if (isSymbol(token, '-&/')) return isAlphanumeric(tokens[index + 1]) && tokens[index + 1]?.isJoined === true;
   return isAlphanumeric(previous) && isAlphanumeric(token);

@@ -1,4 +1,4 @@
-import type { TermTable } from './vocabulary';
+import type { TermList, TermTable } from './vocabulary';
 
 export const DOLLARS = 'USD CAD AUD NZD SGD HKD TWD BBD BMD BND BSD BZD FJD GYD JMD KYD LRD NAD SBD SRD TTD XCD';
 export const PESOS = 'MXN ARS CLP COP CUP DOP UYU PHP';
@@ -100,4 +100,6 @@ export const COMMON_TERMS = {
     ZAR: 'rand',
   },
   minorUnit: { [CENTS]: '¢' },
-} satisfies Record<string, TermTable>;
+  /** Its "to" and "from" introduce a route, not a payee. */
+  carrier: 'bolt, cabify, didi, grab, lyft, ola, uber',
+} satisfies Record<string, TermList | TermTable>;

@@ -36,6 +36,8 @@ export interface VocabularyTerms {
   /** Monday is 1. */
   weekday: TermTable;
   month: TermTable;
+  /** Keyed by `MM-DD`. */
+  holiday?: TermTable;
   /** Keyed by length in days. */
   dayUnit: TermTable;
   /** Keyed by length in months. */
@@ -68,7 +70,7 @@ export interface VocabularyTerms {
   /** Implies income unless there is an `expenseCue`: "wages", but "paid wages". */
   incomeNoun: TermList;
   refundCue: TermList;
-  /** A pronoun or a verb that ends a name and implies no direction. */
+  /** A pronoun, verb or adverb that ends a name and implies no direction. */
   clauseWord?: TermList;
   paymentMethod: TermList;
   article: TermList;
@@ -77,6 +79,8 @@ export interface VocabularyTerms {
   purpose: TermList;
   /** A purchase that often starts a business name: "pizza". */
   product: TermList;
+  /** When capitalized, it makes the previous word a name: "Sunday Market", "Breakfast Club". */
+  venueNoun?: TermList;
   /** A name whose words would otherwise be read as a date or a preposition. */
   properName?: TermList;
 }
