@@ -50,7 +50,7 @@ export interface DeviceLock {
   isAvailable(): Promise<boolean>;
   /** Shows the system prompt, and resolves to whether the user passed it. */
   authenticateUser(promptMessage: string): Promise<boolean>;
-  /** Hides the app's content in the app switcher. */
+  /** Hides the app's content in the app switcher from now on. Call it in the foreground, not on leaving it. */
   setPreviewCovered(isCovered: boolean): Promise<void>;
 }
 

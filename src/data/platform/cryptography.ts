@@ -1,0 +1,8 @@
+import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
+
+import type { Cryptography } from '../../domain/platform/device';
+
+export const cryptography: Cryptography = {
+  createId: () => randomUUID(),
+  computeSha1: async (bytes) => new Uint8Array(await digest(CryptoDigestAlgorithm.SHA1, bytes as BufferSource)),
+};
