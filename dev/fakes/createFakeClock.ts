@@ -5,16 +5,18 @@ export interface FakeClock extends Clock {
   advanceTime(durationMs: number): void;
 }
 
-/** A clock that moves only when it is told to. */
-export function createFakeClock(initialInstant: Date): FakeClock {
-  let timestamp = initialInstant.getTime();
+/** Follows the system clock until it is given an instant, and from then on moves only when it is told to. */
+export function createFakeClock(initialInstant?: Date): FakeClock {
+  let fixedTimestamp = initialInstant?.getTime();
+  const getTimestamp = (): number => fixedTimestamp ?? Date.now();
+
   return {
-    getNow: () => new Date(timestamp),
+    getNow: () => new Date(getTimestamp()),
     setNow(instant) {
-      timestamp = instant.getTime();
+      fixedTimestamp = instant.getTime();
     },
     advanceTime(durationMs) {
-      timestamp += durationMs;
+      fixedTimestamp = getTimestamp() + durationMs;
     },
   };
 }

@@ -1,0 +1,10 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const path = require('node:path');
+
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = [path.resolve(__dirname, '..')];
+config.resolver.assetExts.push('wasm');
+config.resolver.blockList = [config.resolver.blockList, /[\\/]\.(venv|data|mypy_cache)[\\/]/].flat();
+
+module.exports = config;

@@ -1,0 +1,14 @@
+import type { PreviewQuery } from '../../dev/browser/previewParameters';
+import type { BrowserDevice } from '../../test/browser/harness/openDevice';
+
+export type StartState = 'fresh' | 'emptyLedger' | 'sampleLedger';
+
+/** Each file in scenarios/ exports `scenarios: Scenario[]`. */
+export interface Scenario {
+  /** Starts with the feature's name, as in `ledger-empty`. The files are `<name>-<theme>.png`. */
+  name: string;
+  startState: StartState;
+  query?: PreviewQuery;
+  /** Drives the English UI to the state to save, and waits until that state shows. */
+  runSteps(device: BrowserDevice): Promise<void>;
+}
