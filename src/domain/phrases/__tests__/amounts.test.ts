@@ -105,9 +105,12 @@ describe('the currency of a phrase', () => {
 });
 
 describe('the direction of a phrase', () => {
-  it.each(['+9 Ana', 'received 9 from Ana', 'Ana paid me 9', 'wages 9', '9 from Ana'])('is income in "%s"', (text) => {
-    expect(parseText(text)).toMatchObject({ amount: '9.00', isRefund: false });
-  });
+  it.each(['+9 Ana', 'received 9 from Ana', 'Ana paid me 9', 'wages 9', '9 from Ana', 'transfer 9 from Ana'])(
+    'is income in "%s"',
+    (text) => {
+      expect(parseText(text)).toMatchObject({ amount: '9.00', isRefund: false });
+    },
+  );
 
   it.each(['Kiosk refund 9', 'got 9 back from Kiosk', 'returned a hat to Kiosk 9'])('is a refund in "%s"', (text) => {
     expect(parseText(text)).toMatchObject({ amount: '9.00', isRefund: true, payee: 'Kiosk' });

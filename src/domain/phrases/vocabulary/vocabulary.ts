@@ -70,7 +70,7 @@ export interface VocabularyTerms {
   /** Implies income unless there is an `expenseCue`: "wages", but "paid wages". */
   incomeNoun: TermList;
   refundCue: TermList;
-  /** A pronoun, verb or adverb that ends a name and implies no direction. */
+  /** A word that ends a name and implies no direction. */
   clauseWord?: TermList;
   paymentMethod: TermList;
   article: TermList;
