@@ -33,6 +33,7 @@ def init_app(
     )
     app.extensions["rates"] = collaborators.publisher_client or HttpPublisherClient()
     app.extensions["rates_clock"] = collaborators.clock or get_system_time
+    routes.limiter.init_app(app)
     api.register_blueprint(routes.blueprint)
     app.cli.add_command(commands.group)
     get_celery(app).add_periodic_task(

@@ -31,11 +31,6 @@ class GapReason(StrEnum):
     UNAVAILABLE = "unavailable"
 
 
-def get_lookback_start(day: date) -> date:
-    """Return the date of the oldest publication that can supply a rate for `day`."""
-    return (max(day, EURO_START_DATE) - MAX_LOOKBACK).replace(day=1)
-
-
 class RateResolver:
     """Resolves the rates of one pair from `publications`, with no I/O."""
 

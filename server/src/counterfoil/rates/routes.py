@@ -1,12 +1,14 @@
 import datetime
+from http import HTTPStatus
 from typing import TypeAlias
 
 from babel.numbers import list_currencies
-from flask import current_app
+from flask import Response, current_app
+from flask_limiter import Limiter
+from flask_limiter.util import get_remote_address
 from flask_smorest import Blueprint
 
 from counterfoil.errors import ApiError
-from counterfoil.extensions import limiter
 from counterfoil.rates.clock import get_today
 from counterfoil.rates.resolution import GapReason, Rate
 from counterfoil.rates.schemas import (
@@ -24,12 +26,22 @@ FINAL_CACHE_CONTROL = "public, max-age=31536000, immutable"
 PROVISIONAL_CACHE_CONTROL = "public, max-age=300"
 
 blueprint = Blueprint("rates", __name__, description="Official exchange rates")
+# Unlike the application's limiter, this one adds no X-RateLimit headers: they describe one client
+# in a response that shared caches store, and they cost two more Redis round trips.
+limiter = Limiter(get_remote_address, headers_enabled=False)
+
+
+@blueprint.after_request
+def add_retry_after(response: Response) -> Response:
+    if response.status_code == HTTPStatus.TOO_MANY_REQUESTS:
+        response.retry_after = 60
+    return response
 
 
 @blueprint.get("/rates")
 @blueprint.doc(operationId="getRate")
 @limiter.limit(lambda: f"{current_app.config['RATES_PER_MINUTE']}/minute")
-@blueprint.arguments(RateQuerySchema, location="query", as_kwargs=True)
+@blueprint.arguments(RateQuerySchema(), location="query", as_kwargs=True)
 @blueprint.response(200, RateSchema)
 @blueprint.alt_response(404, "NOT_FOUND")
 @blueprint.alt_response(429, "TOO_MANY_REQUESTS")
@@ -52,7 +64,7 @@ def get_rate(base: str, quote: str, date: datetime.date) -> BodyAndHeaders:
 @blueprint.get("/rates/series")
 @blueprint.doc(operationId="getRateSeries")
 @limiter.limit(lambda: f"{current_app.config['RATE_SERIES_PER_MINUTE']}/minute")
-@blueprint.arguments(RateSeriesQuerySchema, location="query", as_kwargs=True)
+@blueprint.arguments(RateSeriesQuerySchema(), location="query", as_kwargs=True)
 @blueprint.response(200, RateSeriesSchema)
 @blueprint.alt_response(429, "TOO_MANY_REQUESTS")
 def get_rate_series(

@@ -5,7 +5,8 @@ from datetime import date
 from itertools import groupby
 
 from counterfoil.rates.calendars import iterate_dates
-from counterfoil.rates.resolution import GapReason, Rate, RateResolver, get_lookback_start
+from counterfoil.rates.publications import EURO_START_DATE
+from counterfoil.rates.resolution import MAX_LOOKBACK, GapReason, Rate, RateResolver
 from counterfoil.rates.store import load_publications
 
 
@@ -20,7 +21,8 @@ class Run:
 
 def load_series(base: str, quote: str, start_date: date, end_date: date, today: date) -> list[Run]:
     """Return runs that cover each date from `start_date` to `end_date` exactly once."""
-    lookback_start = get_lookback_start(min(start_date, today))
+    # A future date resolves from today's publications.
+    lookback_start = max(EURO_START_DATE, min(start_date, today)) - MAX_LOOKBACK
     publications = load_publications(base, quote, lookback_start, end_date)
     resolver = RateResolver(base, quote, publications, today)
     runs = []

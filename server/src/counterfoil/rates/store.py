@@ -4,7 +4,7 @@ from collections.abc import Iterable, Sequence
 from datetime import date
 from decimal import Decimal
 
-from sqlalchemy import Text, bindparam, select
+from sqlalchemy import Text, and_, bindparam, or_, select
 from sqlalchemy.dialects.postgresql import insert
 
 from counterfoil.database import db
@@ -17,14 +17,31 @@ PAIR_QUERY = select(
     RatePublication.effective_date,
     RatePublication.units_per_euro[bindparam("base", type_=Text)].astext,
     RatePublication.units_per_euro[bindparam("quote", type_=Text)].astext,
-).where(RatePublication.effective_date.between(bindparam("start_date"), bindparam("end_date")))
+).where(
+    or_(
+        RatePublication.effective_date.between(bindparam("start_date"), bindparam("end_date")),
+        and_(
+            RatePublication.effective_date == bindparam("start_month"),
+            RatePublication.source == Source.INFOREURO.value,
+        ),
+    )
+)
 
 
 def load_publications(base: str, quote: str, start_date: date, end_date: date) -> list[Publication]:
-    """Return the publications in the date range, each with only its `base` and `quote` rates."""
-    parameters = {"base": base, "quote": quote, "start_date": start_date, "end_date": end_date}
+    """Return the publications that cover the date range, with only `base` and `quote` in each."""
+    parameters = {
+        "base": base,
+        "quote": quote,
+        "start_date": start_date,
+        "start_month": start_date.replace(day=1),
+        "end_date": end_date,
+    }
+    # One statement needs no transaction, which would add two round trips.
+    with db.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+        rows = connection.execute(PAIR_QUERY, parameters).all()
     publications = []
-    for source, day, base_units, quote_units in db.session.execute(PAIR_QUERY, parameters):
+    for source, day, base_units, quote_units in rows:
         pair = {base: base_units, quote: quote_units}
         units_per_euro = {currency: Decimal(units) for currency, units in pair.items() if units}
         publications.append(Publication(Source(source), day, units_per_euro))
