@@ -1,11 +1,13 @@
 """Flask configuration, read from environment variables."""
 
-from collections.abc import Mapping
-from typing import Any, TypeAlias
+from collections.abc import Callable, Mapping
+from pathlib import Path
+from typing import Any, TypeAlias, TypeVar
 
 from sqlalchemy import URL, make_url
 
 Environment: TypeAlias = Mapping[str, str]
+T = TypeVar("T")
 
 CONNECT_TIMEOUT_SECONDS = 3
 MAX_BODY_BYTES = 256 * 1024
@@ -46,6 +48,20 @@ def get_boolean(environment: Environment, name: str, default: bool) -> bool:
     if value not in ("true", "false"):
         raise ConfigurationError(f"{name} must be 'true' or 'false', got {value!r}.")
     return value == "true"
+
+
+def is_configured(environment: Environment, prefix: str) -> bool:
+    """Return whether any variable whose name starts with `prefix` is set."""
+    return any(name.startswith(prefix) and value for name, value in environment.items())
+
+
+def require_file(environment: Environment, name: str, parse: Callable[[bytes], T]) -> T:
+    """Return `parse` applied to the content of the file whose path is the variable `name`."""
+    path = Path(require_variable(environment, name))
+    try:
+        return parse(path.read_bytes())
+    except (OSError, ValueError) as error:
+        raise ConfigurationError(f"{name}: cannot load {path}: {error}") from error
 
 
 def parse_database_url(url: str) -> URL:

@@ -58,7 +58,7 @@ def install_required(view: Callable[P, R]) -> Callable[P, R]:
 
     @wraps(view)
     def authenticate_request(*args: P.args, **kwargs: P.kwargs) -> R:
-        g.install = authenticate_install(_get_bearer_token())
+        g.install = authenticate_install(get_bearer_token())
         return view(*args, **kwargs)
 
     add_documentation = Blueprint.doc(
@@ -72,7 +72,7 @@ def get_current_install() -> Install:
     return cast(Install, g.install)
 
 
-def _get_bearer_token() -> str:
+def get_bearer_token() -> str:
     authorization = request.authorization
     if authorization is None or authorization.type != "bearer" or not authorization.token:
         raise ApiError(401, "token_missing", "Expected the header 'Authorization: Bearer <token>'.")
