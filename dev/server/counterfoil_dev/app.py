@@ -7,7 +7,7 @@ from flask_cors import CORS
 
 from counterfoil.app import Collaborators, create_app
 from counterfoil.extensions import AsyncMode
-from counterfoil_dev import billing, push, rates, reading
+from counterfoil_dev import billing, rates, reading
 
 DEFAULT_ENVIRONMENT = {
     # Without a host and a user, libpq connects to the local socket as the developer's own role.
@@ -20,7 +20,6 @@ DEFAULT_ENVIRONMENT = {
     **rates.DEFAULT_ENVIRONMENT,
     **reading.DEFAULT_ENVIRONMENT,
     **billing.DEFAULT_ENVIRONMENT,
-    **push.DEFAULT_ENVIRONMENT,
 }
 
 
@@ -30,10 +29,9 @@ def create_dev_app(async_mode: AsyncMode = "threading") -> Flask:
         rates=rates.create_collaborators(environment),
         reading=reading.create_collaborators(environment),
         billing=billing.create_collaborators(environment),
-        push=push.create_collaborators(environment),
     )
     app = create_app(environment, collaborators, async_mode)
-    for module in (rates, reading, billing, push):
+    for module in (rates, reading, billing):
         module.init_app(app)
     # The browser preview has another origin. A phone needs no CORS.
     CORS(app, expose_headers=["Retry-After"])
