@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
+
+import { SIZES, useTheme } from '../../theme';
+import { Stack } from '../layout/Stack';
+import { Icon, type IconName } from '../text/Icon';
+import { Text } from '../text/Text';
+import { Tile, type TileProps } from '../text/Tile';
+import { RowContainer } from './RowContainer';
+
+export interface SwitchRowProps {
+  label: string;
+  description?: string;
+  /** Use `icon` among field rows, and `tile` among list rows. */
+  icon?: IconName;
+  tile?: TileProps;
+  value: boolean;
+  isDisabled?: boolean;
+  onChange(value: boolean): unknown;
+}
+
+/** The whole row is the control; the switch only shows its state. */
+export function SwitchRow({
+  label,
+  description,
+  icon,
+  tile,
+  value,
+  isDisabled,
+  onChange,
+}: SwitchRowProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <RowContainer
+      role="switch"
+      aria-checked={value}
+      labelParts={[label, description]}
+      minHeight={tile || description ? SIZES.listRow : SIZES.fieldRow}
+      isDisabled={isDisabled}
+      onPress={() => onChange(!value)}
+    >
+      {tile && <Tile {...tile} />}
+      {icon && <Icon name={icon} color="secondaryText" />}
+      <Stack gap="none" flex={1}>
+        <Text variant={icon ? 'body' : 'bodyStrong'} color={icon ? 'secondaryText' : 'text'}>
+          {label}
+        </Text>
+        {!!description && <Text variant="secondary">{description}</Text>}
+      </Stack>
+      <View aria-hidden style={styles.indicator}>
+        <Switch
+          value={value}
+          trackColor={{ false: colors.divider, true: colors.accent }}
+          thumbColor={colors.onSummary}
+        />
+      </View>
+    </RowContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  indicator: { pointerEvents: 'none' },
+});
