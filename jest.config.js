@@ -2,6 +2,7 @@ const expoPreset = require('jest-expo/jest-preset');
 
 const ES_MODULE_PACKAGES = [
   '(jest-)?react-native',
+  '@exodus/bytes',
   '@react-native',
   '@react-navigation',
   '@shopify/flash-list',

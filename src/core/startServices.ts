@@ -6,6 +6,7 @@ import type { Services } from '../domain/services';
 import { startCapture } from './features/capture';
 import { startPlan } from './features/plan';
 import { startRates } from './features/rates';
+import { startReminders } from './features/reminders';
 import { startSync } from './features/sync';
 
 const DATE_CHECK_INTERVAL_MS = 30_000;
@@ -22,6 +23,7 @@ export function startServices(services: Services): Unsubscribe {
     startCapture(services),
     startPlan(services),
     startRates(services),
+    startReminders(services),
     startSync(services),
   ]);
 }

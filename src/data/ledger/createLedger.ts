@@ -1,3 +1,5 @@
+import { createStore } from 'zustand/vanilla';
+
 import { AppError } from '../../domain/errors';
 import type { Ledger, LedgerCommit } from '../../domain/ledger/ledger';
 import { FORMAT_VERSION } from '../../domain/records/schemas';
@@ -15,6 +17,13 @@ export function createLedger(store: LedgerStore, getAuthor: () => Signature): Le
   const { database, index, objects, trees } = store;
   const selectConflicts = database.select({ kind: conflicts.kind, id: conflicts.recordId }).from(conflicts).prepare();
 
+  const damage = createStore<{ error?: unknown }>(() => ({}));
+
+  function reportDamage(error: unknown): never {
+    if (error instanceof AppError && error.code === 'ledger.damaged') damage.setState({ error });
+    throw error;
+  }
+
   function isReadOnly(): boolean {
     return (index.getState().context.settings?.formatVersion ?? FORMAT_VERSION) > FORMAT_VERSION;
   }
@@ -29,6 +38,7 @@ export function createLedger(store: LedgerStore, getAuthor: () => Signature): Le
   }
 
   return {
+    damage,
     getState: store.getState,
     subscribe: store.subscribe,
     findRecord: index.findRecord,
@@ -46,14 +56,21 @@ export function createLedger(store: LedgerStore, getAuthor: () => Signature): Le
       return (await trees.findEntry(await readTreeId(objects, store.getState().headId), path))?.id;
     },
     commitChanges: (planChanges, onProgress) =>
-      store.runExclusively(async ({ moveHead }) => {
-        if (isReadOnly()) throw new AppError('ledger.readOnly');
-        const changeSet = await planChanges();
-        const commit = await stageChangeSet(store, changeSet, getAuthor(), scaleProgress(onProgress, 0, STAGING_SHARE));
-        if (!commit) return undefined;
-        assertNoConflict(commit);
-        await moveHead(commit.commitId, scaleProgress(onProgress, STAGING_SHARE, 1));
-        return commit;
-      }),
+      store
+        .runExclusively(async ({ moveHead }) => {
+          if (isReadOnly()) throw new AppError('ledger.readOnly');
+          const changeSet = await planChanges();
+          const commit = await stageChangeSet(
+            store,
+            changeSet,
+            getAuthor(),
+            scaleProgress(onProgress, 0, STAGING_SHARE),
+          );
+          if (!commit) return undefined;
+          assertNoConflict(commit);
+          await moveHead(commit.commitId, scaleProgress(onProgress, STAGING_SHARE, 1));
+          return commit;
+        })
+        .catch(reportDamage),
   };
 }

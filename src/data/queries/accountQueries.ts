@@ -1,11 +1,11 @@
-import { and, between, eq, isNull, lt, sql } from 'drizzle-orm';
+import { and, between, desc, eq, gte, isNull, lt, sql } from 'drizzle-orm';
 
 import type { AccountQueries } from '../../domain/accounts/queries';
 import { sumItems } from '../../domain/collections';
 import { getMonthOfDate, getMonthRange } from '../../domain/dates/months';
 import type { Ledger } from '../../domain/ledger/ledger';
 import type { Database } from '../database/database';
-import { accountEntries, accountTotals } from '../database/schema/ledgerIndex';
+import { accountEntries, accountTotals, transactions } from '../database/schema/ledgerIndex';
 import { prepareLazily, sumIntegers } from '../database/statements';
 
 const { placeholder } = sql;
@@ -46,6 +46,16 @@ export function createAccountQueries(database: Database, ledger: Ledger): Accoun
         amountMinor: sumItems(rows, (row) => row.amountMinor),
         pendingCount: sumItems(rows, (row) => row.pendingCount),
       };
+    },
+    listEntries(accountId, startDate) {
+      const { transactionId, date, amountMinor } = accountEntries;
+      return database
+        .select({ transactionId, date, amountMinor })
+        .from(accountEntries)
+        .innerJoin(transactions, eq(transactions.id, transactionId))
+        .where(and(eq(accountEntries.accountId, accountId), gte(date, startDate)))
+        .orderBy(desc(date), desc(transactions.createdAt), desc(transactionId))
+        .all();
     },
     listUsedAccountIds: () =>
       getIdStatement()

@@ -1,4 +1,4 @@
-import { and, count, desc, eq, isNotNull, max, ne, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, isNotNull, max, min, ne, type SQL, sql } from 'drizzle-orm';
 
 import { normalizeText } from '../../domain/text';
 import type { TransactionListItem, TransactionQueries } from '../../domain/transactions/queries';
@@ -123,6 +123,17 @@ export function createTransactionQueries(database: Database): TransactionQueries
     getTotals(filter) {
       const values = getFilterValues(filter);
       return getTotalsStatement(values).get(values) ?? { spentMinor: 0, incomeMinor: 0, pendingCount: 0 };
+    },
+    findDateRange() {
+      // Apart, each is one index look-up. In one query they would scan the table.
+      const [startDate, endDate] = [min, max].map(
+        (aggregate) =>
+          database
+            .select({ date: aggregate(transactions.date) })
+            .from(transactions)
+            .get()?.date,
+      );
+      return startDate && endDate ? { startDate, endDate } : undefined;
     },
     listPayees(search, limit) {
       const { date, payee, payeeKey } = transactions;

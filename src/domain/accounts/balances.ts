@@ -1,3 +1,4 @@
+import { sumItems } from '../collections';
 import { addDays } from '../dates/calendar';
 import { toMinorUnits } from '../money/amounts';
 import { convertAtLatestRate } from '../rates/convertAtLatestRate';
@@ -46,4 +47,12 @@ export function listBalances(services: Pick<Services, 'accounts' | 'ledger' | 'r
       homeMinor: convertAtLatestRate(services, total.amountMinor, currency),
     };
   });
+}
+
+/** Adds converted balances. `pendingCount` counts the accounts and transactions left out because they await a rate. */
+export function sumBalances(balances: readonly AccountBalance[]): { homeMinor: number; pendingCount: number } {
+  return {
+    homeMinor: sumItems(balances, ({ homeMinor }) => homeMinor ?? 0),
+    pendingCount: sumItems(balances, ({ homeMinor, pendingCount }) => (homeMinor === null ? 1 : pendingCount)),
+  };
 }

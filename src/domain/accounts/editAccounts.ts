@@ -1,33 +1,11 @@
 import { MAX_DATE } from '../dates/calendar';
 import { AppError } from '../errors';
-import { parseFields, parseRequiredText } from '../forms';
 import { deleteRecord, getRecord, putRecord } from '../ledger/changes';
 import type { LedgerCommit } from '../ledger/ledger';
-import { negateAmount } from '../money/amounts';
-import { type DecimalMark, parseAmount } from '../money/parseAmount';
 import type { Account } from '../records/schemas';
 import type { Services } from '../services';
+import type { AccountFields } from './accountForm';
 import { getBalance } from './balances';
-
-const MAX_NAME_LENGTH = 60;
-
-export type AccountFields = Pick<Account, 'name' | 'type' | 'currency' | 'openingBalance' | 'openingDate'>;
-
-export interface AccountFormValues extends Required<AccountFields> {
-  /** A decimal keypad has no minus key, so the form asks for the sign separately. */
-  isOwed: boolean;
-}
-
-/** An empty opening balance is zero. @throws FormError */
-export function parseAccountForm(values: AccountFormValues, decimalMark: DecimalMark): AccountFields {
-  const { type, currency, isOwed } = values;
-  const { name, openingBalance } = parseFields({
-    name: () => parseRequiredText(values.name, MAX_NAME_LENGTH),
-    openingBalance: () => parseAmount(values.openingBalance.trim() || '0', currency, decimalMark),
-  });
-  const signedBalance = isOwed && !openingBalance.startsWith('-') ? negateAmount(openingBalance) : openingBalance;
-  return { name, type, currency, openingBalance: signedBalance, openingDate: values.openingDate || undefined };
-}
 
 export function hasTransactions({ accounts }: Pick<Services, 'accounts'>, accountId: string): boolean {
   return accounts.listUsedAccountIds().includes(accountId);

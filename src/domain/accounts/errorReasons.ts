@@ -1,1 +1,1 @@
-export type AccountErrorReason = 'balanceNotZero' | 'currencyLocked' | 'inUse';
+export type AccountErrorReason = 'balanceIncomplete' | 'balanceNotZero' | 'currencyLocked' | 'inUse' | 'notOpenYet';

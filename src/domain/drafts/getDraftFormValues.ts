@@ -26,5 +26,14 @@ export function getDraftFormValues(
     date: parsed.date ?? captureDate,
     note: parsed.note ?? '',
   };
-  return { ...parsedValues, ...suggestFields(services, { ...parsedValues, ...edits }), ...edits };
+  const values = { ...parsedValues, ...suggestFields(services, { ...parsedValues, ...edits }), ...edits };
+  const accountCurrency = services.ledger.findRecord('account', values.accountId)?.currency;
+  return { ...values, currency: edits.currency ?? parsed.currency ?? accountCurrency ?? values.currency };
+}
+
+/** Lists the fields that the reader did not find and the user has not set. No reader gives a category. */
+export function listMissingFields({ input, parsed, edits }: Draft): (keyof TransactionFormValues)[] {
+  if (input === 'manual') return [];
+  const unreadFields = (['amount', 'currency', 'payee', 'date'] as const).filter((name) => !parsed[name]);
+  return [...unreadFields, 'categoryId' as const].filter((name) => !(name in edits));
 }

@@ -2,7 +2,7 @@ import { DAY_IN_MS, toLocalDate } from '../dates/calendar';
 import type { Services } from '../services';
 import type { Draft } from './draft';
 
-const EXPIRY_DAY_COUNT = 30;
+export const EXPIRY_DAY_COUNT = 30;
 /** The drafts list shows the time left from this many days before expiry. */
 export const EXPIRY_WARNING_DAY_COUNT = 7;
 

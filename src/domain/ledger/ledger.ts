@@ -45,6 +45,8 @@ export interface InvalidFile extends FileProblem {
 export type Revisioned = Observable<{ revision: number }>;
 
 export interface Ledger extends Revisioned {
+  /** Gets an error when a save finds the repository unreadable, which only recovery can mend. */
+  damage: Observable<{ error?: unknown }>;
   /** Returns whether the ledger has a home currency, which onboarding or a first sync gives it. */
   isCreated(): boolean;
   /** Returns the last valid content of `ledger.json`, with defaults. Throws unless `isCreated()`. */

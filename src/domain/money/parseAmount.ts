@@ -1,5 +1,5 @@
 import { AppError } from '../errors';
-import { Decimal, fromMinorUnits, MAX_MINOR_UNITS, roundAmount } from './amounts';
+import { Decimal, fromMinorUnits, MAX_MINOR_UNITS, roundAmount, toMinorUnits } from './amounts';
 import { getMinorDigits } from './currencies';
 
 export type DecimalMark = '.' | ',';
@@ -73,6 +73,20 @@ export function parsePositiveAmount(text: string, currency: string, decimalMark:
   const amount = parseAmount(text, currency, decimalMark);
   if (new Decimal(amount).lessThanOrEqualTo(0)) throw new AppError('money.notPositive');
   return amount;
+}
+
+/** Like `parseAmount`, for feedback while the user types: invalid `text` gives zero with the error. */
+export function readMinorUnits(
+  text: string,
+  currency: string,
+  decimalMark: DecimalMark,
+): { minorUnits: number; error?: AppError } {
+  try {
+    return { minorUnits: toMinorUnits(parseAmount(text, currency, decimalMark), currency) };
+  } catch (error) {
+    if (!(error instanceof AppError)) throw error;
+    return { minorUnits: 0, error };
+  }
 }
 
 /** Returns the text for an amount field that `parseAmount` reads back as `amount`. */

@@ -1,2 +1,8 @@
 export type TransactionErrorReason =
-  'accountRequired' | 'dateRequired' | 'invalidRate' | 'sameAccount' | 'splitsOverTotal' | 'splitsUnderTotal';
+  | 'accountRequired'
+  | 'boundsReversed'
+  | 'dateRequired'
+  | 'invalidRate'
+  | 'sameAccount'
+  | 'splitsOverTotal'
+  | 'splitsUnderTotal';

@@ -1,3 +1,4 @@
+import type { DateRange } from '../dates/calendar';
 import type { Flow, TransactionType } from './effects';
 
 /** Every given condition must hold. An empty list or search is no condition. */
@@ -63,8 +64,29 @@ export interface TransactionQueries {
   listTransactions(request: TransactionPageRequest): TransactionListItem[];
   countTransactions(filter: TransactionFilter): number;
   getTotals(filter: TransactionFilter): Totals;
+  /** Returns the dates of the earliest and the latest transaction, or undefined for an empty ledger. */
+  findDateRange(): DateRange | undefined;
   /** Payees that contain `search`, each in its latest spelling, the most recently used first. */
   listPayees(search: string, limit: number): string[];
   /** The most used first. */
   listTags(): string[];
+}
+
+export function hasConditions({ search = '', ...filter }: TransactionFilter): boolean {
+  return (
+    search.trim() !== '' ||
+    Object.values(filter)
+      .flat()
+      .some((value) => value !== undefined)
+  );
+}
+
+/** Returns `filter` limited to the dates that are also in `range`. */
+export function narrowFilter(filter: TransactionFilter, range: DateRange): TransactionFilter {
+  const { startDate = range.startDate, endDate = range.endDate } = filter;
+  return {
+    ...filter,
+    startDate: startDate > range.startDate ? startDate : range.startDate,
+    endDate: endDate < range.endDate ? endDate : range.endDate,
+  };
 }

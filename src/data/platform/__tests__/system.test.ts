@@ -12,17 +12,15 @@ it("takes the separators from the device's region, not its language", () => {
 });
 
 it('falls back to English when the locale has only null fields', () => {
-  jest
-    .mocked(getLocales)
-    .mockReturnValue([
-      {
-        languageCode: null,
-        regionCode: null,
-        currencyCode: null,
-        decimalSeparator: null,
-        digitGroupingSeparator: null,
-      },
-    ]);
+  jest.mocked(getLocales).mockReturnValue([
+    {
+      languageCode: null,
+      regionCode: null,
+      currencyCode: null,
+      decimalSeparator: null,
+      digitGroupingSeparator: null,
+    },
+  ]);
 
   expect(system.getLocale()).toEqual({ languageCode: 'en', decimalMark: '.', groupSeparator: ',' });
 });

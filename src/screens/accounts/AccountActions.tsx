@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet, ListRow, RowCard } from '../../components';
+import {
+  canArchiveAccount,
+  deleteAccount,
+  hasTransactions,
+  setAccountArchived,
+} from '../../domain/accounts/editAccounts';
+import type { Account } from '../../domain/records/schemas';
+import { useAction } from '../../hooks/useAction';
+import { useCommitToast } from '../../hooks/useCommitToast';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { useQuery } from '../../hooks/useQuery';
+import { useServices } from '../../hooks/useServices';
+import { HUES } from '../../theme';
+import { RecordHistoryRow } from '../activity/RecordHistoryRow';
+
+export function AccountActions({ account, onDone }: { account: Account; onDone(): void }): ReactElement {
+  const { id, archived } = account;
+  const { t } = useTranslation();
+  const services = useServices();
+  const showCommitToast = useCommitToast();
+  const deleteSheet = useDisclosure();
+  const isUsed = useQuery(hasTransactions, id);
+  const isArchiveBlocked = !useQuery(canArchiveAccount, account) && !archived;
+  const action = archived ? 'unarchive' : 'archive';
+
+  const toggleArchived = useAction(async () => {
+    showCommitToast(t(`accounts.${action}.done`), await setAccountArchived(services, { id, archived: !archived }));
+    onDone();
+  });
+
+  async function confirmDeletion(): Promise<void> {
+    showCommitToast(t('accounts.delete.done'), await deleteAccount(services, id));
+    onDone();
+  }
+
+  return (
+    <>
+      <RowCard>
+        <ListRow
+          tile={{ icon: 'archive', color: HUES.yellow }}
+          title={t(`accounts.${action}.title`)}
+          subtitle={t(isArchiveBlocked ? 'accounts.errors.balanceNotZero' : `accounts.${action}.hint`)}
+          lineCount={4}
+          isDisabled={isArchiveBlocked}
+          onPress={toggleArchived.run}
+        />
+        {!isUsed && (
+          <ListRow
+            tile={{ icon: 'trash', color: HUES.pink }}
+            title={t('accounts.delete.action')}
+            onPress={deleteSheet.openSheet}
+          />
+        )}
+      </RowCard>
+      <RowCard>
+        <RecordHistoryRow kind="account" id={id} />
+      </RowCard>
+      <ConfirmSheet
+        {...deleteSheet.sheetProps}
+        title={t('accounts.delete.title')}
+        message={t('accounts.delete.message')}
+        confirmLabel={t('common.actions.delete')}
+        isDestructive
+        onConfirm={confirmDeletion}
+      />
+    </>
+  );
+}
