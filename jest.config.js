@@ -7,7 +7,7 @@ const ES_MODULE_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   '@?expo',
-  'isomorphic-git/http/web',
+  'isomorphic-git/(index|http/web/index).js',
   'uuid',
 ];
 
