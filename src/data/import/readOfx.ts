@@ -35,7 +35,7 @@ function buildEntry({ name, lineNumber, fields }: Aggregate, statementFields: Ma
  */
 export async function readOfx(text: string): Promise<EntrySource> {
   assertRowCount(text.match(/<STMTTRN>/gi)?.length ?? 0);
-  if (!/<\/(\w+:)?OFX\s*>/i.test(text)) throw new AppError('statements.truncatedFile');
+  if (!/<\/(\w+:)?(OFX|\w+MSGSRSV\d)\s*>/i.test(text)) throw new AppError('statements.truncatedFile');
   const source: EntrySource = { format: 'ofx', entries: [] };
   const statementFields = new Map<string, string>();
   let aggregate: Aggregate | undefined;

@@ -17,7 +17,9 @@ export interface AmountToken {
 }
 
 const MAX_TEXT_LENGTH = 48;
+const ANY_DIGIT = /[\d０-９]/;
 const PLAIN_NUMBER = /^-?\d+([.,]\d{1,2})?$/;
+const SCIENTIFIC_NUMBER = /^-?\d[.,]\d+e[-+]?0?\d$/i;
 const BIDI_CONTROL = /[\u200B-\u200F\u202A-\u202E\u061C]/g;
 const ABBREVIATION_STOP = /([a-zа-я\u0621-\u064A/])\./g;
 const AFFIXED_NUMBER = /^(\D*?)([.,]?\d(?:[\d.,' ]*\d)?)(?:[.,]-{0,2})?(\D*)$/;
@@ -27,10 +29,16 @@ const CURRENCY_SYMBOL = compileExactPattern(
   [\u0621-\u064A]{1,5}`,
 );
 
+function tokenizeScientificNumber(text: string): AmountToken {
+  const digits = new Decimal(text.replace(',', '.')).abs().toFixed();
+  return { digits: text.includes(',') ? digits.replace('.', ',') : digits, isNegative: text.startsWith('-') };
+}
+
 /** Separates the digits of `text` from signs, markers and currency. Returns undefined for any other text. */
 export function tokenizeAmount(text: string): AmountToken | undefined {
-  if (text.length > MAX_TEXT_LENGTH || !/\d/.test(text)) return undefined;
+  if (text.length > MAX_TEXT_LENGTH || !ANY_DIGIT.test(text)) return undefined;
   if (PLAIN_NUMBER.test(text)) return { digits: text.replace('-', ''), isNegative: text.startsWith('-') };
+  if (SCIENTIFIC_NUMBER.test(text)) return tokenizeScientificNumber(text);
 
   const normalizedText = normalizeText(text.replace(BIDI_CONTROL, ''))
     .replace(/[−‐‒–—]/g, '-')

@@ -24,7 +24,7 @@ interface RawStatement {
   closingBalance?: StatementBalance;
   /** Values outside the mapped fields, which may reveal the date order or the decimal mark. */
   contextValues?: readonly string[];
-  /** The mark that the format prescribes, used unless the amounts prove another. */
+  /** The mark that the format prescribes. */
   decimalMark?: DecimalMark;
 }
 
@@ -92,7 +92,7 @@ export async function interpretEntries(
   const { entries, skippedRows, decimalEvidence } = await tokenizeEntries(statement.entries);
   const yieldIfDue = createYielder();
   const currency = readCurrencyCode(entries[0]?.entry.currency) ?? options.currency;
-  if (decimalEvidence.provenMarks.size === 0) decimalEvidence.provenMarks = listContextMarks(statement);
+  for (const mark of listContextMarks(statement)) decimalEvidence.provenMarks.add(mark);
   const decimalMark = resolveDecimalMark(decimalEvidence, { ...options, currency });
   const contextDates = statement.contextValues?.filter(isDateText).map(readDateText) ?? [];
   const dateOrder = resolveDateOrder(entries, contextDates, { ...options, currency });

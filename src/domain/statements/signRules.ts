@@ -8,8 +8,11 @@ type TermKind = Direction | 'unmarked';
 /** Whether the printed sign of each kind of term is negated. */
 export type SignRules = Record<TermKind, boolean>;
 
-/** What is known about signs apart from the amounts: the format or a balance defines them, or a card is named. */
-export type SignHint = 'defined' | 'card' | 'none';
+/**
+ * What is known about signs apart from the amounts: the format or a balance defines them, the file is a card's, or
+ * the amount column has or lacks a recognised header.
+ */
+export type SignHint = 'defined' | 'card' | 'labelled' | 'unlabelled';
 
 type SignGroup = Record<'positive' | 'negative', TokenizedEntry[]>;
 
@@ -41,7 +44,8 @@ function resolveConvention({ positive, negative }: SignGroup, hint: SignHint): R
   if (hasWording(positive, isCardRepaymentText) && negative.length > 0) return { value: false };
   if (hasWording(negative, isCardRepaymentText)) return { value: true };
 
-  const isSuspicious = positive.length >= MIN_SUSPICIOUS_POSITIVE_COUNT && positive.length >= 2 * negative.length;
+  const minPositiveCount = hint === 'unlabelled' && negative.length === 0 ? 1 : MIN_SUSPICIOUS_POSITIVE_COUNT;
+  const isSuspicious = positive.length >= minPositiveCount && positive.length >= 2 * negative.length;
   const hasIncome = negative.length > 0 && hasWording(positive, isIncomeText);
   const isLikelyInverted = hint === 'card' || hasWording(negative, isIncomeText);
   if (hasIncome || !(isSuspicious || isLikelyInverted)) return { value: false };

@@ -51,7 +51,10 @@ export interface StatementBalance {
   date?: string;
 }
 
-/** The user's answers, keyed by ambiguity code. Only `sign` overrides what the file itself settles. */
+/**
+ * The user's answers, keyed by ambiguity code. They apply where the file leaves the question open, and `sign` also to
+ * any file that states no directions.
+ */
 export interface StatementAnswers {
   dateOrder?: DateOrder;
   decimalMark?: DecimalMark;

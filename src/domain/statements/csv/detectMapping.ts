@@ -60,6 +60,12 @@ function findStatusColumn(columns: ColumnProfile[]): ColumnProfile | undefined {
   return findNamedColumn(columns, 'status') ?? columns.find(hasStatusValues);
 }
 
+/** Rules out a column of IBANs, and one that repeats the name of the account or its owner. */
+function hasCounterpartyNames({ values }: ColumnProfile): boolean {
+  const isConstant = values.length > 2 && new Set(values).size === 1;
+  return !isConstant && !values.every((value) => /^[a-z]{2}\d{2}[a-z\d ]{11,}$/i.test(value));
+}
+
 /** Returns the column with the most varied wording. */
 function findDescriptiveColumn(columns: ColumnProfile[]): ColumnProfile | undefined {
   return findMaxBy(columns, ({ values }) => {
@@ -101,9 +107,11 @@ export function detectMapping(
   if (money.columns.amount) assignRole('direction', findDirectionColumn(freeColumns, sampleRows));
   assignRole('currency', findCurrencyColumn(listTextColumns(), mapping.amount ?? mapping.debit ?? 0));
   assignRole('status', findStatusColumn(listTextColumns()));
-  for (const role of ['account', 'category', 'payee', 'payer', 'note'] as const) {
-    assignRole(role, findNamedColumn(listTextColumns(), role));
-  }
+  assignRole('account', findNamedColumn(listTextColumns(), 'account'));
+  assignRole('category', findNamedColumn(listTextColumns(), 'category'));
+  assignRole('payee', findNamedColumn(listTextColumns().filter(hasCounterpartyNames), 'payee'));
+  assignRole('payer', findNamedColumn(listTextColumns().filter(hasCounterpartyNames), 'payer'));
+  assignRole('note', findNamedColumn(listTextColumns(), 'note'));
   // Columns that are blank or numeric in this file may be filled in the next one that the mapping is remembered for.
   for (const role of ['payee', 'category', 'status'] as const) assignRole(role, findNamedColumn(freeColumns, role));
   if (mapping.note === undefined) assignRole('payee', findDescriptiveColumn(listTextColumns()));

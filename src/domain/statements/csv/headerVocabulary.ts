@@ -23,7 +23,7 @@ const IDENTIFIER = `\\b(id|no|nr|num|ref|code|iban|bic|blz|mcc|zip)\\b|number|nu
 const NON_AMOUNT = `${BALANCE}|${FOREIGN}|${IDENTIFIER}|\\b(rate|tax|vat|points?|quantity|limit|cashback|kurs|year|month)\\b|
   ^(check|cheque|account|card)$|fee amount|^(total )?(${FEE})`;
 const NON_NAME = `${IDENTIFIER}|account|konto|rekening|compte|cuenta|rachun|address|adres|e ?mail|bank|\\bcard\\b|
-  categor|city|country|state|type|user`;
+  categor|city|country|state|type|user|message`;
 const DEBIT = `debit|debet|withdraw|\\bout\\b|outflow|outgoing|expense|spent|charges?$|\\bdr\\b|\\bsoll\\b|ausgang|ausgabe|
   belastung|lastschrift|dépense|retrait|sortie|cargo|\\bdebe\\b|retiro|gasto|egreso|saída|despesa|uscit|addebit|\\bdare\\b|
   \\b(af|uit|ut|ud)\\b|uttag|hævet|obciąż|wydat|výdaj|terhelés|borç|расход|списан|дебет|χρέωση|出金|引出|支払|支出|출금|חובה|مدين`;
@@ -82,7 +82,7 @@ const HEADER_RULES: Record<ColumnRole, HeaderRule> = {
     ['payer|sender|source name|^from$|zahlungspflichtig|auftraggeber|avsändare|maksaja|nadawca|плательщик'],
     NON_NAME,
   ),
-  note: buildRule([NOTE, DESCRIPTION, 'reference$|te(x|ks)t|détail|subject']),
+  note: buildRule([NOTE, DESCRIPTION, 'reference$|te(x|ks)t|détail|subject|reason|purpose|vwz']),
   category: buildRule(
     ['^(category|kategorie|catégorie|categoria)( name)?$', '[ck]ategor|категор|分类|カテゴリ'],
     `sub|sous|${IDENTIFIER}`,
@@ -96,7 +96,7 @@ const HEADER_RULES: Record<ColumnRole, HeaderRule> = {
 };
 
 const CARD_PATTERN = compilePattern(
-  'card ?(member|holder|no\\b|number)|credit card|kreditkarte|carte de crédit|(tarjeta|cartão) de crédito',
+  '\\bcard(member|holder)?\\b|kreditkarte|carte de crédit|(tarjeta|cartão) de crédito',
 );
 
 /** Reduces a header to the lower-case words that the other functions here expect as `label`. */

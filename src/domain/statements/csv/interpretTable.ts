@@ -6,7 +6,7 @@ import type { ColumnMapping, ParsedStatement, Resolution, StatementOptions, Tabl
 import { isCardRepaymentText } from '../vocabulary';
 import { type ColumnProfile, profileColumns } from './columnProfiles';
 import { detectMapping } from './detectMapping';
-import { isCardLabel, normalizeHeader } from './headerVocabulary';
+import { isCardLabel, normalizeHeader, scoreHeader } from './headerVocabulary';
 import { hasReconciledSigns } from './reconciliation';
 import { buildTableEntries } from './tableEntries';
 import { findTableStructure, type TableStructure } from './tableStructure';
@@ -15,13 +15,15 @@ const COLUMN_SAMPLE_COUNT = 3;
 const EMBEDDED_DATE = /\b\d{1,2}[-/.]\d{1,2}[-/.]\d{4}\b/g;
 
 function getSignHint(table: TableStructure, columns: ColumnProfile[], mapping: ColumnMapping): SignHint {
-  const captions = [...table.headers, ...table.titleRows.flatMap(({ cells }) => cells)];
+  const filledHeaders = table.headers.filter((_, index) => columns[index]?.kind !== 'empty');
+  const captions = [...filledHeaders, ...table.titleRows.flatMap(({ cells }) => cells)];
   const [amount, balance, payee] = [mapping.amount, mapping.balance, mapping.payee].map(
     (index) => columns[index ?? -1],
   );
   // A card's balance may be the amount owed, which rises with each purchase and so proves nothing.
   if (captions.map(normalizeHeader).some(isCardLabel) || payee?.values.some(isCardRepaymentText)) return 'card';
-  return hasReconciledSigns({ amount, balance }) ? 'defined' : 'none';
+  if (hasReconciledSigns({ amount, balance })) return 'defined';
+  return scoreHeader(amount?.label ?? '', 'amount') > 0 ? 'labelled' : 'unlabelled';
 }
 
 function listContextValues({ titleRows }: TableStructure, columns: ColumnProfile[]): string[] {

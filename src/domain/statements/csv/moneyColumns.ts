@@ -96,11 +96,16 @@ function detectByHeader(columns: ColumnProfile[], { answers, currency }: Stateme
   if (pairs.length > 0) return { columns: { debit, credit, balance } };
   if (amounts.length > 0) {
     const detection = chooseAmount(amounts, answers?.amountColumn);
-    return { ...detection, columns: { ...detection.columns, fee, balance } };
+    const includesFee = /^net|total/.test(detection.columns.amount?.label ?? '');
+    return { ...detection, columns: { ...detection.columns, fee: includesFee ? undefined : fee, balance } };
   }
 
   const namedSide = debit ?? credit;
-  if (!namedSide || !hasSidedValues) return undefined;
+  if (!namedSide || !hasSidedValues) {
+    // Mapping an unreadable amount column reports its rows, where another column would be imported in its place.
+    const amount = findNamedColumn(columns.filter(({ kind, values }) => kind === 'text' && values.every((value) => /\d/.test(value))), 'amount');
+    return amount && { columns: { amount } };
+  }
   const otherSide = numberColumns.find((column) => hasMoneyFormat(column) && areComplementary(namedSide, column));
   return { columns: { debit: debit ?? otherSide, credit: credit ?? otherSide, balance } };
 }
@@ -136,12 +141,12 @@ function detectByContent(columns: ColumnProfile[], { answers }: StatementOptions
   );
   const [firstAmount, ...otherAmounts] = amounts;
   const isOnlySignedColumn = firstAmount && hasNegatives(firstAmount) && !otherAmounts.some(hasNegatives);
-  return chooseAmount(isOnlySignedColumn ? [firstAmount] : amounts, answers?.amountColumn);
+  if (isOnlySignedColumn) return { columns: { amount: firstAmount } };
+  amounts.sort((left, right) => Number(hasNegatives(right)) - Number(hasNegatives(left)));
+  return chooseAmount(amounts, answers?.amountColumn);
 }
 
 /** Finds the columns that hold money: by header where one is recognised, otherwise by their values. */
 export function detectMoneyColumns(columns: ColumnProfile[], options: StatementOptions): MoneyDetection {
-  const detection = detectByHeader(columns, options) ?? detectByContent(columns, options);
-  const isNetAmount = detection.columns.amount?.label.startsWith('net');
-  return isNetAmount ? { ...detection, columns: { ...detection.columns, fee: undefined } } : detection;
+  return detectByHeader(columns, options) ?? detectByContent(columns, options);
 }

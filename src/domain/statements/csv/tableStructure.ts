@@ -55,9 +55,13 @@ function locateBodyByShape(rows: readonly TableRow[]): { titleCount: number; bod
 
 function locateBody(rows: readonly TableRow[]): { titleCount: number; bodyIndex: number } {
   const knownHeaders = rows.filter(({ cells }) => isKnownHeader(cells));
-  const headerRow = findMaxBy(knownHeaders, ({ cells }) => listNamedRoles(cells).length);
-  if (!headerRow) return locateBodyByShape(rows);
-  const titleCount = rows.indexOf(headerRow);
+  const fullestHeader = findMaxBy(knownHeaders, ({ cells }) => listNamedRoles(cells).length);
+  if (!fullestHeader) return locateBodyByShape(rows);
+  // An earlier header with mostly the same labels starts a section of transactions. Any other heads a summary.
+  const firstHeader = knownHeaders.find(
+    ({ cells }) => countMatches(cells, (cell) => cell && fullestHeader.cells.includes(cell)) * 2 > countMatches(cells, Boolean),
+  );
+  const titleCount = rows.indexOf(firstHeader ?? fullestHeader);
   return { titleCount, bodyIndex: titleCount + 1 };
 }
 
