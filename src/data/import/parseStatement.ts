@@ -1,6 +1,6 @@
 import { AppError } from '../../domain/errors';
 import { interpretStatement } from '../../domain/statements/interpretStatement';
-import { assertFileSize } from '../../domain/statements/limits';
+import { assertFileSize, assertLineCount } from '../../domain/statements/limits';
 import type { ParsedStatement, StatementOptions, StatementSource } from '../../domain/statements/types';
 import { decodeText } from './decodeText';
 import { readCamt } from './readCamt';
@@ -26,6 +26,7 @@ export async function readStatementSource(bytes: Uint8Array): Promise<StatementS
   assertFileSize(bytes.length);
   assertNotBinaryFormat(bytes);
   const text = decodeText(bytes).replace(/\r\n?/g, '\n');
+  assertLineCount(text);
   const prefix = text.trimStart().slice(0, FORMAT_PREFIX_LENGTH);
   if (prefix === '') throw new AppError('statements.emptyFile');
   if (/\0[^\0]\0/.test(prefix)) throw new AppError('statements.unknownEncoding');

@@ -56,15 +56,19 @@ function parseChunks(
   });
 }
 
-/** @throws AppError `statements.unclosedQuote`, `statements.tooManyColumns` or `statements.tooManyRows`. */
+/** @throws AppError `statements.unclosedQuote`, or the code of the limit that `text` exceeds. */
 export async function readCsv(text: string): Promise<TableSource> {
   const delimiter = detectDelimiter(text);
   const rows: TableRow[] = [];
   const yieldIfDue = createYielder();
   let lineNumber = 1;
+  let emptyChunkCount = 0;
   // Papa Parse recognises an opening quote only directly after the delimiter.
   const unpaddedText = text.replace(new RegExp(`[${delimiter}] +"(?!")`, 'g'), `${delimiter}"`);
   await parseChunks(unpaddedText, delimiter, async ({ data, errors }) => {
+    // Papa Parse scans an unfinished row again with each chunk, which would take quadratic time.
+    emptyChunkCount = data.length === 0 ? emptyChunkCount + 1 : 0;
+    if (emptyChunkCount > 1) throw new AppError('statements.rowTooLong', { lineNumber });
     const malformedRowIndexes = new Set(errors.map(({ row }) => row));
     data.forEach((rawCells, index) => {
       const lineCount = rawCells.join('').split('\n').length;

@@ -8,6 +8,8 @@ interface QifRecord {
   lines: string[];
 }
 
+const YIELD_CHECK_INTERVAL = 100;
+
 /** Sections that define accounts, categories and the like, and hold no transactions. */
 const LIST_SECTION = /^!(account|type: ?(cat|class|tag|memorized|security|prices|budget|invitem|template))/;
 
@@ -66,10 +68,10 @@ export async function readQif(text: string): Promise<EntrySource> {
 
   const yieldIfDue = createYielder();
   for (const [index, rawLine] of text.split('\n').entries()) {
+    if (index % YIELD_CHECK_INTERVAL === 0) await yieldIfDue();
     const line = rawLine.trim();
     if (line.startsWith('^')) {
       finishRecord();
-      await yieldIfDue();
     } else if (line.startsWith('!')) {
       finishRecord();
       if (/^!(type|account)/i.test(line)) section = line.toLowerCase();

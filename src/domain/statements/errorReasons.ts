@@ -3,6 +3,7 @@ export type StatementErrorReason =
   | 'fileTooLarge'
   | 'noTransactions'
   | 'pdfFile'
+  | 'rowTooLong'
   | 'spreadsheetFile'
   | 'tooManyColumns'
   | 'tooManyRows'

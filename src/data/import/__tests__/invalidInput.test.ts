@@ -16,6 +16,7 @@ it.each([
   ['unknownFormat', 'Dear customer,\nthank you.', {}],
   ['noTransactions', 'Date,Payee,Amount\n', {}],
   ['unclosedQuote', `${ROW}2027-02-06,"Kiosk,-2.00\n${ROW}`, { lineNumber: 2 }],
+  ['rowTooLong', '"'.repeat(500_000), { lineNumber: 1 }],
   ['tooManyColumns', '1\t'.repeat(201), { limit: 200 }],
   ['tooManyRows', ROW.repeat(MAX_ROW_COUNT + 1), { limit: 100_000 }],
   ['fileTooLarge', ' '.repeat(MAX_FILE_BYTES + 1), { limit: 20 }],

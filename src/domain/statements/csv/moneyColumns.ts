@@ -103,7 +103,10 @@ function detectByHeader(columns: ColumnProfile[], { answers, currency }: Stateme
   const namedSide = debit ?? credit;
   if (!namedSide || !hasSidedValues) {
     // Mapping an unreadable amount column reports its rows, where another column would be imported in its place.
-    const amount = findNamedColumn(columns.filter(({ kind, values }) => kind === 'text' && values.every((value) => /\d/.test(value))), 'amount');
+    const amount = findNamedColumn(
+      columns.filter(({ kind, values }) => kind === 'text' && values.every((value) => /\d/.test(value))),
+      'amount',
+    );
     return amount && { columns: { amount } };
   }
   const otherSide = numberColumns.find((column) => hasMoneyFormat(column) && areComplementary(namedSide, column));

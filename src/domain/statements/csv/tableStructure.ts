@@ -59,7 +59,8 @@ function locateBody(rows: readonly TableRow[]): { titleCount: number; bodyIndex:
   if (!fullestHeader) return locateBodyByShape(rows);
   // An earlier header with mostly the same labels starts a section of transactions. Any other heads a summary.
   const firstHeader = knownHeaders.find(
-    ({ cells }) => countMatches(cells, (cell) => cell && fullestHeader.cells.includes(cell)) * 2 > countMatches(cells, Boolean),
+    ({ cells }) =>
+      countMatches(cells, (cell) => cell && fullestHeader.cells.includes(cell)) * 2 > countMatches(cells, Boolean),
   );
   const titleCount = rows.indexOf(firstHeader ?? fullestHeader);
   return { titleCount, bodyIndex: titleCount + 1 };
