@@ -15,7 +15,7 @@ from counterfoil.reading.reader import UNDETERMINED_LOCALE, Hints, ReaderInput
 from counterfoil.reading.settings import create_reader
 
 # A local file was not shrunk by the app, and may be a full-page scan.
-MAX_FILE_PIXEL_COUNT = 200_000_000
+MAX_FILE_PIXEL_COUNT = 80_000_000
 
 
 def load_input(path: Path) -> ReaderInput:

@@ -4,8 +4,7 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from io import BytesIO
 
-from PIL import ImageOps
-from PIL.JpegImagePlugin import JpegImageFile
+from PIL import Image, ImageOps
 
 from counterfoil.reading.errors import ErrorCode, ReadingError
 from counterfoil.reading.reader import PhotoInput, ReaderInput, TextInput, VoiceInput
@@ -18,16 +17,15 @@ MAX_DECODED_SIDE_PIXELS = 2000
 def decode_photo(content: bytes, max_pixel_count: int = MAX_PIXEL_COUNT) -> PhotoInput:
     """Return the JPEG `content` as an upright RGB image of bounded size, without metadata."""
     try:
-        # Reads only the header. `Image.open` would also apply Pillow's own, higher pixel limit.
-        jpeg = JpegImageFile(BytesIO(content))
+        # Reads only the header, so the size is checked before any pixel is decoded.
+        jpeg = Image.open(BytesIO(content), formats=["JPEG"])
         if jpeg.width * jpeg.height > max_pixel_count:
-            raise ReadingError(
-                ErrorCode.TOO_MANY_PIXELS,
-                f"The image has {jpeg.width} x {jpeg.height} pixels. "
-                f"The limit is {max_pixel_count} pixels.",
-            )
+            raise Image.DecompressionBombError
         jpeg.thumbnail((MAX_DECODED_SIDE_PIXELS, MAX_DECODED_SIDE_PIXELS), reducing_gap=1)
         image = ImageOps.exif_transpose(jpeg).convert("RGB")
+    except Image.DecompressionBombError:
+        message = f"The image has more than {max_pixel_count} pixels."
+        raise ReadingError(ErrorCode.TOO_MANY_PIXELS, message) from None
     except (OSError, SyntaxError, ValueError):
         raise ReadingError(ErrorCode.INVALID_IMAGE, "The input is not a complete JPEG.") from None
     image.info.clear()

@@ -71,7 +71,8 @@ def _convert_reiwa_year(text: str) -> str:
 def _find_dates(text: str, preferred_order: str, today: date) -> Iterator[tuple[int, date]]:
     """Yield the start index and the first plausible reading of each date in `text`."""
     for pattern, fixed_order in DATE_PATTERNS:
-        for match in re.finditer(pattern, text):
+        # The lookahead lets matches overlap, so that a false match cannot hide a date.
+        for match in re.finditer(f"(?={pattern})", text):
             for order in [fixed_order] if fixed_order else [preferred_order, "dmy", "mdy"]:
                 year, month, day = (match[order.index(field) + 1] for field in "ymd")
                 found_date = _build_date(year, month, day)

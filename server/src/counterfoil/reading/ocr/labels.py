@@ -13,7 +13,7 @@ from counterfoil.reading.ocr.text import fold_text
 class Role(Enum):
     FINAL_TOTAL = auto()
     TOTAL = auto()
-    # A total keyword among unknown words, which may be a product: "Colgate Total".
+    # Counts only if the payment confirms it: it may be a product, a quantity or a tax.
     POSSIBLE_TOTAL = auto()
     SUBTOTAL = auto()
     TAX_TABLE_HEADER = auto()
@@ -21,6 +21,7 @@ class Role(Enum):
     TIP = auto()
     CASH = auto()
     CASHLESS_PAYMENT = auto()
+    AMOUNT_PAID = auto()
     CHANGE = auto()
     OTHER = auto()
 
@@ -32,7 +33,7 @@ FINAL_TOTAL = (
     "|tebetalen|attbetala|総合計|請求"
 )
 TOTAL = (
-    "tota[li]|totaal|amount|amt|balance|summe|summa|gesamt|betrag|montant|import[eo]|jumlah"
+    "total|totaal|amount|amt|balance|summe|summa|gesamt|betrag|montant|import[eo]|jumlah"
     "|合[計计]|総[計额額]|[總总][計计]|会[計计]|[買买]上げ?[計计]|現計"
 )
 TOTAL_QUALIFIER = (
@@ -49,13 +50,13 @@ ROLE_PATTERNS = [
     (
         Role.OTHER,
         "saving|saved|disc|rabatt|remise|descuento|sconto|値引|割引|points|ポイント|suggest"
-        "|total(?:[qo]ty|quantit|numberof|noof|unit)|点数|対象|cashback|残高"
+        "|点数|対象|cashback|残高"
         "|(?:card|remaining|previous|opening|available|new)balance",
     ),
     (
         Role.SUBTOTAL,
         f"su[bs]tota|zwischensumme|soustotal|(?:total|montant)ht|ex[ck]l|ex{TAX}|before|without"
-        "|netto(?!tal)|imponib|小[計计]|税抜",
+        "|netto(?!tal|pay)|imponib|小[計计]|税抜",
     ),
     (
         Role.CHANGE,
@@ -67,28 +68,31 @@ ROLE_PATTERNS = [
         "cash(?!ier|ew)|tender|received|gegeben|^bar(?:geld|zahlung|eur|chf)?$|especes|efectivo"
         "|entregado|contant|tunai|[預预]|[現现]金",
     ),
+    (Role.AMOUNT_PAID, "(?:total|amount)paid|importopagato"),
     (
         Role.CASHLESS_PAYMENT,
         "visa|master|amex|card|debit|credit|contactless|paid|payment|voucher|karte|carte|^cb"
-        "|tarjeta|pagamento|pagato|クレジット|カード|電子マネー",
+        "|tarjeta|pagamento|クレジット|カード|電子マネー",
     ),
+    (Role.POSSIBLE_TOTAL, "total(?:includes|[qo]ty|quantit|numberof|noof|unit)|^nett?$"),
     (
         Role.OTHER,
-        f"(?:total|summe|importe|montant)(?:de|sales)?{TAX}(?!incl)|^(?:sales)?{TAX}|includes"
+        f"(?:total|summe|importe|montant)(?:de|sales)?{TAX}(?!inc)|^(?:sales)?{TAX}"
         "|includedin|消費税|内税|外税|税[額合]",
     ),
     (Role.ROUNDING, "^(?!.*total).*(?:round(?:ing|off|adj)|rundung|arrondi|redondeo|arrotond)"),
     (Role.TIP, "^(?:add)?tips?(?:amount)?$|gratuity|trinkgeld|pourboire|propina|mancia"),
 ]
+TOTAL_MISSPELLING_PATTERN = re.compile(r"t[o0cq]t[a4][l1i]|\b[il1]?otal|\btot[al]?\b")
 MAX_UNKNOWN_LETTER_COUNT = 2
 
 
 def classify_line(text: str) -> Role:
-    folded_text = fold_text(text)
+    folded_text = TOTAL_MISSPELLING_PATTERN.sub("total", fold_text(text))
     # "Total items 3.00" is a count, whereas "Total 3 items 12.00" is an amount.
     if re.search(r"total\W*items?", folded_text):
-        return Role.OTHER
-    letters = re.sub(r"[\W\d_]", "", re.sub("t[o0]ta[l1]", "total", folded_text))
+        return Role.POSSIBLE_TOTAL
+    letters = re.sub(r"[\W\d_]", "", folded_text)
     for role, pattern in ROLE_PATTERNS:
         if re.search(pattern, letters):
             return role

@@ -22,7 +22,7 @@ GREETING_PATTERN = re.compile(
 LEGAL_FORM_PATTERN = re.compile(
     r"(?:sdn\W*bhd|\b(?:bhd|s/b|enterprise|ltd|limited|plc|llc|inc|gmbh|sarl|srl|s\.[al]|b\.v))\b"
 )
-REGISTRATION_NUMBER_PATTERN = re.compile(r"\([^()]*\d{4}[^()]*\)?$|#\s*\d+$")
+REGISTRATION_NUMBER_PATTERN = re.compile(r"\([^()]*\d{4}[^()]*\)?$|#\s*\d+")
 BOILERPLATE_PATTERN = re.compile(
     r"receipt|invoice|welcome|thank|\b(?:copy|order|table|cashier|cash (?:bill|sales?)|date)\b"
     r"|rechnung|quittung|kassenbon|beleg|ticket|factur|willkommen|bienven"

@@ -4,7 +4,7 @@ import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from decimal import Decimal
-from itertools import accumulate, dropwhile, pairwise, takewhile
+from itertools import accumulate, pairwise, takewhile
 
 from counterfoil.reading.ocr.amounts import detect_fraction_digit_count, find_amounts
 from counterfoil.reading.ocr.labels import Role, classify_line
@@ -12,13 +12,13 @@ from counterfoil.reading.ocr.layout import Line
 
 TOTAL_ROLES = (Role.FINAL_TOTAL, Role.TOTAL)
 SUM_ROLES = (*TOTAL_ROLES, Role.POSSIBLE_TOTAL, Role.SUBTOTAL)
-PAYMENT_ROLES = (Role.CASH, Role.CASHLESS_PAYMENT)
+PAYMENT_ROLES = (Role.CASH, Role.CASHLESS_PAYMENT, Role.AMOUNT_PAID)
 CASH_ROUNDING_STEP = Decimal("0.05")
 MIN_UNCONFIRMED_CONFIDENCE = 0.8
 # An amount alone on its line has at most a currency code beside it.
 MAX_UNLABELED_LETTER_COUNT = 3
 REFUND_PATTERN = re.compile("refund|return|retour|erstattung|rembours|devoluci|返品|返金", re.I)
-REFUNDED_TOTAL_PATTERN = re.compile(r"refund|(?<!-)-[$£€¥]?\d+[.,]\d|[.,]\d\d-$", re.I)
+REFUNDED_TOTAL_PATTERN = re.compile(r"refund|(?<![\w-])-[$£€¥]?\d|[.,]\d\d-$", re.I)
 
 
 @dataclass(frozen=True)
@@ -33,7 +33,7 @@ def find_signed_total(lines: Sequence[Line], currency: str | None) -> Decimal | 
     """Return the total, negative for a purchase, or None if it is missing or contradicted."""
     entries = _build_entries(lines, detect_fraction_digit_count(lines, currency))
     stated_index = _find_stated_total_index(entries)
-    paid_amount = _compute_paid_amount(entries)
+    paid_amount = _find_paid_amount(entries)
     if stated_index is None:
         return -paid_amount if paid_amount else None
 
@@ -50,17 +50,25 @@ def _build_entries(lines: Sequence[Line], fraction_digit_count: int) -> list[Ent
     for line, next_line in pairwise([*lines, Line("")]):
         role = classify_line(line.text)
         amounts = find_amounts(line.text, fraction_digit_count)
-        is_next_unlabeled = sum(map(str.isalpha, next_line.text)) <= MAX_UNLABELED_LETTER_COUNT
-        if not amounts and role != Role.OTHER and is_next_unlabeled:
-            next_amounts = find_amounts(next_line.text, fraction_digit_count)
-            is_single_number = len(re.findall(r"\d[\d.,]*", next_line.text)) == 1
-            if is_single_number and classify_line(next_line.text) == Role.OTHER:
-                amounts = next_amounts
+        if not amounts and role != Role.OTHER and _is_bare_number(next_line.text):
+            amounts = find_amounts(next_line.text, fraction_digit_count)
         if role in SUM_ROLES and len(set(amounts)) > 1:
             # The line totals the columns of a table, such as net amount and tax.
-            role = Role.OTHER
-        entries.append(Entry(role, amounts[-1] if amounts else Decimal(0), line))
+            role = Role.POSSIBLE_TOTAL
+        amount = amounts[-1] if amounts else Decimal(0)
+        if role in TOTAL_ROLES and 0 < amount < CASH_ROUNDING_STEP:
+            # "Rounded amount" can label the adjustment as well as its result.
+            role = Role.ROUNDING
+        entries.append(Entry(role, amount, line))
     return entries
+
+
+def _is_bare_number(text: str) -> bool:
+    return (
+        len(re.findall(r"\d[\d.,]*", text)) == 1
+        and sum(map(str.isalpha, text)) <= MAX_UNLABELED_LETTER_COUNT
+        and classify_line(text) == Role.OTHER
+    )
 
 
 def _find_stated_total_index(entries: Sequence[Entry]) -> int | None:
@@ -88,28 +96,32 @@ def _does_supersede(entries: Sequence[Entry]) -> bool:
     return earlier.role == Role.TOTAL and later.amount > earlier.amount
 
 
-def _compute_paid_amount(entries: Sequence[Entry]) -> Decimal | None:
-    """Return the payments less the change, if that equals another amount on the receipt."""
-    net_payment = _compute_net_payment(entries)
-    if net_payment is None:
-        return None
-    is_confirmed = any(
-        entry.role in SUM_ROLES and _is_rounding_of(net_payment, entry.amount) for entry in entries
-    )
-    is_printed = any(
-        entry.amount == net_payment and entry.role not in (*PAYMENT_ROLES, Role.CHANGE)
-        for entry in entries
-    )
-    return net_payment if is_confirmed or (is_printed and _get_change(entries)) else None
+def _find_paid_amount(entries: Sequence[Entry]) -> Decimal | None:
+    """Return the first net payment that a sum, or with change given any other line, confirms."""
+    confirming_roles = {*SUM_ROLES, Role.AMOUNT_PAID}
+    if _get_change(entries):
+        confirming_roles.add(Role.OTHER)
+    confirming_amounts = [entry.amount for entry in entries if entry.role in confirming_roles]
+    for net_payment in _list_net_payments(entries):
+        if any(_is_rounding_of(net_payment, amount) for amount in confirming_amounts):
+            return net_payment
+    return None
 
 
-def _compute_net_payment(entries: Sequence[Entry]) -> Decimal | None:
+def _list_net_payments(entries: Sequence[Entry]) -> list[Decimal]:
+    """Return all payments together less the change, then each payment alone less the change."""
     # Before the first sum, a payment keyword belongs to a product, such as a birthday card.
-    summary = list(dropwhile(lambda entry: not (entry.role in SUM_ROLES and entry.amount), entries))
+    sum_indexes = (
+        index
+        for index, entry in enumerate(entries)
+        if entry.role in (*TOTAL_ROLES, Role.SUBTOTAL) and entry.amount
+    )
+    summary = entries[next(sum_indexes, 0) :]
     # A card slip repeats its payment, hence the set.
-    payments = {entry.amount for entry in summary or entries if entry.role in PAYMENT_ROLES}
-    net_payment = sum(payments) - _get_change(summary or entries)
-    return net_payment if net_payment > 0 else None
+    payments = {entry.amount for entry in summary if entry.role in PAYMENT_ROLES}
+    change = _get_change(summary)
+    candidates = [sum(payments, Decimal(0)), *sorted(payments, reverse=True)]
+    return [payment - change for payment in candidates if payment > change]
 
 
 def _get_change(entries: Sequence[Entry]) -> Decimal:
@@ -133,15 +145,16 @@ def _reconcile_total(
     """Check the stated total against the payment, since OCR can misread a digit of either."""
     stated = entries[stated_index]
     total = _apply_rounding(stated.amount, entries[stated_index + 1 :])
-    net_payment = _compute_net_payment(entries)
-    if net_payment and _is_rounding_of(net_payment, total):
-        return net_payment
+    net_payments = _list_net_payments(entries)
+    for net_payment in net_payments:
+        if _is_rounding_of(net_payment, total):
+            return net_payment
     later_amounts = {entry.amount for entry in entries[stated_index:] if entry.role in SUM_ROLES}
     if paid_amount in later_amounts:
         return paid_amount
     if sum(entry.amount == stated.amount for entry in entries) > 1:
         return total
-    if net_payment and _get_change(entries[stated_index:]):
+    if net_payments and _get_change(entries[stated_index:]):
         return paid_amount or (total if _is_sum_of_preceding(entries, stated_index) else None)
     return total if stated.line.confidence >= MIN_UNCONFIRMED_CONFIDENCE else None
 
