@@ -5,5 +5,5 @@ const { createBaseConfig } = requireTypeScript('../app.config.ts', module.filena
 module.exports = {
   ...createBaseConfig('../assets'),
   platforms: ['ios', 'android', 'web'],
-  web: { favicon: '../assets/icon.png' },
+  web: { favicon: require.resolve('../assets/splash-light.png') },
 };

@@ -14,7 +14,7 @@ import { createBrowserStorage } from './storage/createBrowserStorage';
 export function createBrowserEnvironment(): DevEnvironment {
   const parameters = parsePreviewParameters(location.search);
   const { serverUrl, insecureGitOrigins } = buildDevAddresses(location.hostname);
-  const storage = createBrowserStorage(parameters.device);
+  const storage = createBrowserStorage(parameters.device, parameters.template);
   const fakes = createPreviewFakes(parameters.device, parameters.now);
   const { camera, ...fakeAdapters } = fakes;
 
@@ -48,7 +48,6 @@ export function createBrowserEnvironment(): DevEnvironment {
         fakes,
         runSetUp: (name, argument) => runSetUp({ services, fakes }, name, argument),
         flushStorage: storage.flushChanges,
-        copyDevice: storage.copyTo,
       };
     },
   };

@@ -31,8 +31,6 @@ export interface PageApi extends SetUpContext {
   runSetUp(name: string, argument?: unknown): Promise<unknown>;
   /** Resolves once every change so far would survive a reload. */
   flushStorage(): Promise<void>;
-  /** Stores a copy of this device's data under an unused device name. */
-  copyDevice(targetDeviceName: string): Promise<void>;
 }
 
 declare global {

@@ -7,6 +7,8 @@ const previewParametersSchema = z.object({
     .string()
     .regex(/^[\w-]+$/)
     .default('default'),
+  /** The device whose data this one starts with. It must not change afterwards. */
+  template: z.string().optional(),
   /** Fixes the clock, as in `2027-01-19T10:00`. */
   now: z.string().pipe(z.coerce.date()).optional(),
   os: z.enum(['ios', 'android']).default('ios'),

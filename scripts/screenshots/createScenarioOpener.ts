@@ -1,15 +1,14 @@
 import type { BrowserContext } from 'playwright-core';
 
 import { type BrowserDevice, openDevice } from '../../test/browser/harness/openDevice';
-import { startLocalLedger } from '../../test/browser/harness/startLocalLedger';
 import type { StackUrls } from '../../test/browser/harness/startStack';
 import type { Scenario, StartState } from './scenario';
 
 type PreparedState = Exclude<StartState, 'fresh'>;
 
-const PREPARATIONS: Record<PreparedState, (device: BrowserDevice) => Promise<unknown>> = {
-  emptyLedger: startLocalLedger,
-  sampleLedger: (device) => device.runSetUp('sample.loadLedger'),
+const SET_UP_NAMES: Record<PreparedState, string> = {
+  emptyLedger: 'startStates.createEmptyLedger',
+  sampleLedger: 'startStates.createSampleLedger',
 };
 
 /** Each start state is prepared once, on a template device. A scenario runs on its own copy. */
@@ -17,19 +16,19 @@ export function createScenarioOpener(
   context: BrowserContext,
   urls: StackUrls,
 ): (scenario: Scenario) => Promise<BrowserDevice> {
-  const templates: Partial<Record<PreparedState, Promise<BrowserDevice>>> = {};
+  const preparations: Partial<Record<PreparedState, Promise<void>>> = {};
 
-  async function prepareTemplate(startState: PreparedState): Promise<BrowserDevice> {
-    const template = await openDevice(context, urls, { device: `template-${startState}` });
-    await PREPARATIONS[startState](template).finally(template.assertNoErrors);
-    return template;
+  async function prepareTemplate(startState: PreparedState): Promise<void> {
+    const { page, runSetUp, assertNoErrors } = await openDevice(context, urls, { device: startState });
+    await runSetUp(SET_UP_NAMES[startState]);
+    await page.evaluate(() => window.counterfoil.flushStorage());
+    await page.close();
+    assertNoErrors();
   }
 
   return async ({ name, startState, query }) => {
-    if (startState !== 'fresh') {
-      const template = await (templates[startState] ??= prepareTemplate(startState));
-      await template.page.evaluate((deviceName) => window.counterfoil.copyDevice(deviceName), name);
-    }
-    return openDevice(context, urls, { ...query, device: name });
+    if (startState === 'fresh') return openDevice(context, urls, { ...query, device: name });
+    await (preparations[startState] ??= prepareTemplate(startState));
+    return openDevice(context, urls, { ...query, device: name, template: startState });
   };
 }

@@ -1,12 +1,12 @@
 import { test } from 'node:test';
 
 import { openTestDevice } from './harness/openTestDevice';
-import { startLocalLedger } from './harness/startLocalLedger';
 
 test('a filed transaction is in the ledger after a reload', async (testContext) => {
   const device = await openTestDevice(testContext);
   const row = device.page.getByRole('button', { name: /Corner Shop.*£40\.00/ });
-  await startLocalLedger(device);
+  await device.tap(/^Start local only/);
+  await device.tap(/GBP/);
   await device.tap('Capture');
   await device.fillField('What did you spend?', '£40 at Corner Shop');
   await device.tap('Review draft');

@@ -2,12 +2,10 @@ import LightningFs from '@isomorphic-git/lightning-fs';
 import { Mutex } from 'async-mutex';
 
 import type { Adapters } from '../../../src/core/adapters';
-import { copyObjectStore } from './copyObjectStore';
 import { createBrowserDatabaseDriver } from './createBrowserDatabaseDriver';
 import { createBrowserFileSystem } from './createBrowserFileSystem';
-import { buildItemKey, copyItems, createBrowserKeyValueStore, deleteItems } from './localStorageItems';
-
-const FILE_STORE_NAME = 'files';
+import { createInodeStore } from './createInodeStore';
+import { buildItemKey, copyItemsOnce, createBrowserKeyValueStore, deleteItems } from './localStorageItems';
 
 /** On its own, lightning-fs saves its directory tree 500 ms after the last write, so a quick reload loses files. */
 const FLUSH_DELAY_MS = 50;
@@ -15,21 +13,17 @@ const FLUSH_DELAY_MS = 50;
 export interface BrowserStorage {
   adapters: Pick<Adapters, 'databaseDriver' | 'fileSystem' | 'keyValueStore' | 'secureStore'>;
   flushChanges(): Promise<void>;
-  copyTo(targetDeviceName: string): Promise<void>;
   /** Deletes the device's data at the next page load, when nothing is writing to it. */
   scheduleWipe(): void;
 }
 
-function buildDatabaseName(deviceName: string): string {
-  return `counterfoil-${deviceName}`;
-}
-
-export function createBrowserStorage(deviceName: string): BrowserStorage {
+export function createBrowserStorage(deviceName: string, templateName: string | undefined): BrowserStorage {
   const wipeKey = buildItemKey(deviceName, 'isWipeScheduled');
   const wipe = localStorage.getItem(wipeKey) !== null;
   if (wipe) deleteItems(deviceName);
+  if (templateName) copyItemsOnce(templateName, deviceName);
 
-  const fs = new LightningFs(buildDatabaseName(deviceName), { wipe, fileStoreName: FILE_STORE_NAME }).promises;
+  const fs = new LightningFs(deviceName, { wipe, db: createInodeStore(deviceName, templateName) }).promises;
   const fileSystem = createBrowserFileSystem(fs, scheduleFlush);
   const databaseDriver = createBrowserDatabaseDriver(fileSystem, scheduleFlush);
   const flushMutex = new Mutex();
@@ -59,11 +53,6 @@ export function createBrowserStorage(deviceName: string): BrowserStorage {
       secureStore: createBrowserKeyValueStore(deviceName, 'secrets'),
     },
     flushChanges,
-    async copyTo(targetDeviceName) {
-      await flushChanges();
-      await copyObjectStore(buildDatabaseName(deviceName), buildDatabaseName(targetDeviceName), FILE_STORE_NAME);
-      copyItems(deviceName, targetDeviceName);
-    },
     scheduleWipe: () => localStorage.setItem(wipeKey, 'true'),
   };
 }

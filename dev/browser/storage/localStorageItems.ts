@@ -15,7 +15,9 @@ export function deleteItems(deviceName: string): void {
   for (const { key } of listItems(deviceName)) localStorage.removeItem(buildItemKey(deviceName, key));
 }
 
-export function copyItems(sourceDeviceName: string, targetDeviceName: string): void {
+/** Does nothing if the target already has items. */
+export function copyItemsOnce(sourceDeviceName: string, targetDeviceName: string): void {
+  if (listItems(targetDeviceName).length > 0) return;
   for (const { key, value } of listItems(sourceDeviceName)) {
     localStorage.setItem(buildItemKey(targetDeviceName, key), value);
   }

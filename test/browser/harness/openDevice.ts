@@ -50,7 +50,9 @@ export async function openDevice(
   const errors: string[] = [];
   page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
   page.on('console', (message) => {
-    if (message.type() === 'error' && !isRefusedRequest(message, previewUrl)) errors.push(message.text());
+    if (message.type() === 'error' && !isRefusedRequest(message, previewUrl)) {
+      errors.push(`${message.text()} (${message.location().url})`);
+    }
   });
 
   function assertNoErrors(): void {

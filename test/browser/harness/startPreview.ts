@@ -18,7 +18,7 @@ const CONTENT_TYPES: Record<string, string> = {
 export async function startPreview(addCleanup: AddCleanup): Promise<string> {
   const directory = await fs.mkdtemp(join(tmpdir(), 'counterfoil-preview-'));
   addCleanup(() => fs.rm(directory, { recursive: true, force: true }));
-  await runExpoExport(['dev', '--platform', 'web', '--no-minify', '--output-dir', directory]);
+  await runExpoExport(['--platform', 'web', '--no-minify', '--output-dir', directory, 'dev']);
 
   const server = createServer((request, response) => {
     const { pathname } = new URL(request.url ?? '/', `http://${LOOPBACK_HOST}`);
