@@ -19,7 +19,7 @@ export function runProgram(program: string, programArguments: string[], options:
 }
 
 export function runExpoExport(exportArguments: string[], environment: Record<string, string> = {}): Promise<void> {
-  return runProgram('npx', ['expo', 'export', ...exportArguments, '--max-workers=2'], {
+  return runProgram('npx', ['expo', 'export', '--max-workers=2', ...exportArguments], {
     cwd: REPOSITORY_DIRECTORY,
     env: { ...process.env, ...EXPO_ENVIRONMENT, ...environment },
   });
