@@ -30,7 +30,7 @@ export function Chip(props: ChipProps): ReactElement {
   const chip = (
     <View style={[styles.chip, { backgroundColor: colors[tint] }]}>
       {icon && <Icon name={icon} size={16} color={iconColor ?? text} />}
-      <Text variant="label" color={text} numberOfLines={1} aria-label={onPress ? undefined : accessibilityLabel}>
+      <Text variant="label" color={text} numberOfLines={2} aria-label={onPress ? undefined : accessibilityLabel}>
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={16} color={text} />}

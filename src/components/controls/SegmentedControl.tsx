@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { createThemedStyles, FONT_FAMILIES, RADII, SIZES, SPACING } from '../../theme';
+import { createThemedStyles, FONT_FAMILIES, GUTTER, RADII, SIZES, SPACING } from '../../theme';
 import { Text } from '../text/Text';
 import { Touchable } from './Touchable';
 
@@ -13,7 +13,10 @@ interface SegmentedControlProps<Value extends string> {
   onChange(value: Value): void;
 }
 
-/** Segments wrap to a second line when their labels do not fit. */
+/** Includes the segments' padding. */
+const WIDTH_PER_CHARACTER = 9.5;
+
+/** Labels that do not fit use a smaller size, and then wrap to a second line. */
 export function SegmentedControl<Value extends string>({
   label,
   options,
@@ -21,6 +24,9 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const characterCount = options.reduce((count, option) => count + option.label.length, 0);
+  const isCompact = characterCount * WIDTH_PER_CHARACTER > width - 2 * GUTTER;
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -35,7 +41,11 @@ export function SegmentedControl<Value extends string>({
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
-              <Text color={isSelected ? 'text' : 'secondaryText'} align="center" style={styles.label}>
+              <Text
+                color={isSelected ? 'text' : 'secondaryText'}
+                align="center"
+                style={[styles.label, isCompact && styles.compactLabel]}
+              >
                 {option.label}
               </Text>
             </View>
@@ -58,10 +68,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: 6,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADII.sm,
     backgroundColor: colors.inset,
   },
   selectedSegment: { backgroundColor: colors.card },
   label: { fontFamily: FONT_FAMILIES.bold, fontSize: 14 },
+  compactLabel: { fontSize: 12 },
 }));

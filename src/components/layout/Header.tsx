@@ -66,7 +66,12 @@ export function Header({ title, leading = 'back', onLeadingPress, children }: He
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: SIZES.touchTarget + SPACING.xl, paddingHorizontal: GUTTER, paddingVertical: SPACING.sm },
+  header: {
+    alignContent: 'center',
+    minHeight: SIZES.touchTarget + SPACING.xl,
+    paddingHorizontal: GUTTER,
+    paddingVertical: SPACING.sm,
+  },
   trailing: { marginLeft: 'auto', flexShrink: 1 },
   side: { flexGrow: 1, minWidth: SIZES.touchTarget },
 });

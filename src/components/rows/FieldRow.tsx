@@ -48,7 +48,7 @@ export function FieldRow(props: FieldRowProps): ReactElement {
     <View>
       <RowContainer labelParts={[label, text]} minHeight={SIZES.fieldRow} isDisabled={isDisabled} onPress={onPress}>
         {icon && <Icon name={icon} color="secondaryText" />}
-        <View style={[styles.body, !isTextLarge && styles.inlineBody]}>
+        <View style={[styles.body, !isTextLarge && styles.inlineBody, onPress && styles.bodyBeforeChevron]}>
           <Text color="secondaryText" style={!isTextLarge && !!(text || children) && styles.inlineLabel}>
             {label}
           </Text>
@@ -67,7 +67,8 @@ export function FieldRow(props: FieldRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
-  inlineBody: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  bodyBeforeChevron: { marginRight: -SPACING.xs },
+  inlineBody: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   inlineLabel: { maxWidth: '55%' },
   inlineValue: { flex: 1, alignItems: 'flex-end' },
   stackedValue: { alignItems: 'flex-start' },

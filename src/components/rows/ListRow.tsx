@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { type ColorName, SIZES, SPACING } from '../../theme';
 import { useIsTextLarge } from '../layout/useIsTextLarge';
@@ -37,6 +37,16 @@ export interface ListRowProps {
   onLongPress?(): void;
 }
 
+const VALUE_CHARACTER_WIDTH = 8.5;
+/** The gutters, the padding, the tile and the shortest useful title. */
+const RESERVED_WIDTH = 220;
+
+/** Returns whether `value` must move under the title, because it would leave the title too little width. */
+function useIsStacked(value = ''): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return useIsTextLarge() || value.length * VALUE_CHARACTER_WIDTH * fontScale > width - RESERVED_WIDTH;
+}
+
 function getSelectionIcon({ role, isChecked }: Selection): IconName {
   if (role === 'checkbox') return isChecked ? 'checkbox' : 'square-outline';
   return isChecked ? 'checkmark-circle' : 'ellipse-outline';
@@ -44,8 +54,9 @@ function getSelectionIcon({ role, isChecked }: Selection): IconName {
 
 export function ListRow(props: ListRowProps): ReactElement {
   const { title, subtitle, tile, value, subvalue, badge, selection, accessibilityLabel } = props;
-  const isTextLarge = useIsTextLarge();
-  const lineCount = props.lineCount ?? (value && !isTextLarge ? 1 : 3);
+  const isStacked = useIsStacked(value);
+  const lineCountWithValue = isStacked ? 2 : 1;
+  const lineCount = props.lineCount ?? (value ? lineCountWithValue : 3);
   return (
     <RowContainer
       labelParts={accessibilityLabel ? [accessibilityLabel] : [title, subtitle, value, subvalue, badge?.label]}
@@ -58,8 +69,8 @@ export function ListRow(props: ListRowProps): ReactElement {
     >
       {props.leading}
       {tile && <Tile {...tile} />}
-      <View style={isTextLarge ? styles.stackedBody : styles.body}>
-        <View style={!isTextLarge && styles.titles}>
+      <View style={isStacked ? styles.stackedBody : styles.body}>
+        <View style={!isStacked && styles.titles}>
           <Text variant="bodyStrong" numberOfLines={lineCount}>
             {title}
           </Text>
@@ -70,13 +81,13 @@ export function ListRow(props: ListRowProps): ReactElement {
           )}
         </View>
         {!!(value || subvalue || badge) && (
-          <View style={isTextLarge ? styles.stackedValues : styles.values}>
+          <View style={isStacked ? styles.stackedValues : styles.values}>
             {!!value && (
               <Text
                 variant="bodyStrong"
                 color={props.valueColor}
                 numberOfLines={1}
-                adjustsFontSizeToFit={isTextLarge}
+                adjustsFontSizeToFit={isStacked}
                 style={styles.figure}
               >
                 {value}

@@ -4,8 +4,11 @@ import { type AccessibilityProps, View } from 'react-native';
 import { createThemedStyles, SPACING } from '../../theme';
 import { type LabeledAction, Touchable, type TouchableProps } from '../controls/Touchable';
 
-/** The actions of the enclosing `SwipeRow`. Screen readers offer them only on the focused element, which is the row. */
-export const RowActionsContext = createContext<readonly LabeledAction[]>([]);
+/** Set by the enclosing `SwipeRow`. Screen readers offer actions only on the focused element, which is the row. */
+export const SwipeContext = createContext<{ actions: readonly LabeledAction[]; isOpen: boolean }>({
+  actions: [],
+  isOpen: false,
+});
 
 interface RowContainerProps extends Pick<TouchableProps, 'aria-checked' | 'children' | 'isDisabled' | 'role'> {
   /** Joined into the accessibility label. */
@@ -17,7 +20,7 @@ interface RowContainerProps extends Pick<TouchableProps, 'aria-checked' | 'child
 
 export function RowContainer({ labelParts, minHeight, onPress, ...props }: RowContainerProps): ReactElement {
   const styles = useStyles();
-  const actions = useContext(RowActionsContext);
+  const { actions, isOpen } = useContext(SwipeContext);
   const style = [styles.row, { minHeight }];
   const actionProps: AccessibilityProps = {
     accessibilityActions: actions.map(({ label }) => ({ name: label, label })),
@@ -34,7 +37,7 @@ export function RowContainer({ labelParts, minHeight, onPress, ...props }: RowCo
   return (
     <Touchable
       label={label}
-      onPress={onPress}
+      onPress={() => !isOpen && onPress()}
       style={style}
       pressedStyle={styles.pressed}
       {...actionProps}

@@ -6,7 +6,7 @@ import { createThemedStyles, MAX_BAR_FONT_SCALE, SPACING, type Tone, TONES, useT
 import { type LabeledAction, Touchable } from '../controls/Touchable';
 import { Icon, type IconName } from '../text/Icon';
 import { Text } from '../text/Text';
-import { RowActionsContext } from './RowContainer';
+import { SwipeContext } from './RowContainer';
 
 export interface SwipeAction extends LabeledAction {
   icon: IconName;
@@ -63,8 +63,8 @@ export function SwipeRow({ itemId, actions, children }: SwipeRowProps): ReactEle
       onSwipeableOpenStartDrag={() => setOpenItemId(itemId)}
       onSwipeableClose={() => setOpenItemId(undefined)}
     >
-      <View style={[styles.content, isOpen && styles.openContent]}>
-        <RowActionsContext value={actions}>{children}</RowActionsContext>
+      <View style={styles.content}>
+        <SwipeContext value={{ actions, isOpen }}>{children}</SwipeContext>
       </View>
     </Swipeable>
   );
@@ -72,7 +72,6 @@ export function SwipeRow({ itemId, actions, children }: SwipeRowProps): ReactEle
 
 const useStyles = createThemedStyles(({ colors }) => ({
   content: { backgroundColor: colors.card },
-  openContent: { pointerEvents: 'box-only' },
   actions: { flexDirection: 'row' },
   action: { minWidth: 76, alignItems: 'center', justifyContent: 'center', gap: 2, paddingHorizontal: SPACING.sm },
 }));

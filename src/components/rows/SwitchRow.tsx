@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { View } from 'react-native';
 
-import { SIZES, useTheme } from '../../theme';
+import { createThemedStyles, RADII, SIZES } from '../../theme';
 import { Stack } from '../layout/Stack';
 import { Icon, type IconName } from '../text/Icon';
 import { Text } from '../text/Text';
@@ -29,7 +29,7 @@ export function SwitchRow({
   isDisabled,
   onChange,
 }: SwitchRowProps): ReactElement {
-  const { colors } = useTheme();
+  const styles = useStyles();
   return (
     <RowContainer
       role="switch"
@@ -47,17 +47,22 @@ export function SwitchRow({
         </Text>
         {!!description && <Text variant="secondary">{description}</Text>}
       </Stack>
-      <View aria-hidden style={styles.indicator}>
-        <Switch
-          value={value}
-          trackColor={{ false: colors.divider, true: colors.accent }}
-          thumbColor={colors.onSummary}
-        />
+      <View style={[styles.track, value && styles.checkedTrack]}>
+        <View style={[styles.thumb, value && styles.checkedThumb]} />
       </View>
     </RowContainer>
   );
 }
 
-const styles = StyleSheet.create({
-  indicator: { pointerEvents: 'none' },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  track: { width: 50, height: 30, padding: 3, borderRadius: RADII.full, backgroundColor: colors.divider },
+  checkedTrack: { alignItems: 'flex-end', backgroundColor: colors.accent },
+  thumb: {
+    width: 24,
+    height: 24,
+    borderRadius: RADII.full,
+    backgroundColor: colors.secondaryText,
+    transform: [{ scale: 0.7 }],
+  },
+  checkedThumb: { backgroundColor: colors.onAccent, transform: [{ scale: 1 }] },
+}));

@@ -90,40 +90,37 @@ export function SheetPanel({
         aria-label={title}
         onAccessibilityEscape={onClose}
         exiting={SlideOutDown.duration(DURATIONS_MS.medium)}
-        style={[
-          styles.panel,
-          isFullHeight && styles.fill,
-          { marginTop: insets.top + SPACING.xxl, paddingBottom: insets.bottom },
-          slideStyle,
-        ]}
+        style={[styles.frame, isFullHeight && styles.fill, { marginTop: insets.top + SPACING.xxl }]}
       >
-        <GestureDetector gesture={dragGesture}>
-          <View collapsable={false} style={styles.header}>
-            <View style={styles.handle} />
-            <Row justify="space-between">
-              <Text variant="heading" role="heading" numberOfLines={3} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-                {title}
-              </Text>
-              <IconButton icon="close" label={t('common.actions.close')} onPress={onClose} />
-            </Row>
-          </View>
-        </GestureDetector>
-        {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          children
-        )}
-        {!!footer && (
-          <Stack gap="xs" style={styles.footer}>
-            {footer}
-          </Stack>
-        )}
+        <Animated.View style={[styles.panel, { paddingBottom: insets.bottom }, slideStyle]}>
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false} style={styles.header}>
+              <View style={styles.handle} />
+              <Row justify="space-between">
+                <Text variant="heading" role="heading" numberOfLines={3} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+                  {title}
+                </Text>
+                <IconButton icon="close" label={t('common.actions.close')} onPress={onClose} />
+              </Row>
+            </View>
+          </GestureDetector>
+          {isScrollable ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          {!!footer && (
+            <Stack gap="xs" style={styles.footer}>
+              {footer}
+            </Stack>
+          )}
+        </Animated.View>
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -133,7 +130,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
   layer: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
   fill: { flex: 1 },
   scrim: { backgroundColor: colors.scrim },
-  panel: { flexShrink: 1, borderTopLeftRadius: RADII.lg, borderTopRightRadius: RADII.lg, backgroundColor: colors.page },
+  frame: { flexShrink: 1 },
+  panel: {
+    flexGrow: 1,
+    flexShrink: 1,
+    borderTopLeftRadius: RADII.lg,
+    borderTopRightRadius: RADII.lg,
+    backgroundColor: colors.page,
+  },
   header: { gap: SPACING.xs, paddingHorizontal: GUTTER, paddingVertical: SPACING.sm },
   handle: { alignSelf: 'center', width: 36, height: 5, borderRadius: RADII.full, backgroundColor: colors.divider },
   content: { gap: SPACING.md, paddingHorizontal: GUTTER, paddingBottom: SPACING.lg },
