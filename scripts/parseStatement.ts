@@ -1,13 +1,13 @@
 // Prints `{transactions, ambiguities}` for a statement file, as the import preview would first show them. Skipped rows
 // and the details of each ambiguity go to stderr. A refused file exits 1 with the cause.
-import { createInstance } from 'i18next';
 import { readFileSync, statSync } from 'node:fs';
 
 import { parseStatement } from '../src/data/import/parseStatement';
 import { AppError, getTechnicalMessage } from '../src/domain/errors';
 import { assertFileSize } from '../src/domain/statements/limits';
 import type { ParsedStatement } from '../src/domain/statements/types';
-import statements from '../src/localization/locales/en/statements.json';
+import { createI18n } from '../src/localization/createI18n';
+import { getErrorMessage } from '../src/localization/getErrorMessage';
 
 function describeEmptyStatement({ layout }: ParsedStatement): string {
   const { date, amount, debit, credit } = layout?.mapping ?? {};
@@ -31,16 +31,7 @@ async function printStatement(path: string | undefined): Promise<void> {
   console.log(JSON.stringify({ transactions, ambiguities: statement.ambiguities.map(({ code }) => code) }));
 }
 
-async function describeError(error: unknown): Promise<string> {
-  if (!(error instanceof AppError)) return getTechnicalMessage(error);
-  const translator = createInstance();
-  await translator.init({ lng: 'en' });
-  const templates: Record<string, string> = statements.errors;
-  const template = templates[error.code.replace('statements.', '')] ?? error.message;
-  return translator.services.interpolator.interpolate(template, error.details, 'en', {});
-}
-
-printStatement(process.argv[2]).catch(async (error: unknown) => {
-  console.error(await describeError(error));
+printStatement(process.argv[2]).catch((error: unknown) => {
+  console.error(error instanceof AppError ? getErrorMessage(createI18n('en').t, error) : getTechnicalMessage(error));
   process.exitCode = 1;
 });

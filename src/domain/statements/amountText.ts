@@ -19,7 +19,7 @@ export interface AmountToken {
 const MAX_TEXT_LENGTH = 48;
 const ANY_DIGIT = /[\d０-９]/;
 const PLAIN_NUMBER = /^-?\d+([.,]\d{1,2})?$/;
-const SCIENTIFIC_NUMBER = /^-?\d[.,]\d+e[-+]?0?\d$/i;
+const SCIENTIFIC_NUMBER = /^-?\d([.,]\d+e[-+]?|e[-+])0?\d$/i;
 const BIDI_CONTROL = /[\u200B-\u200F\u202A-\u202E\u061C]/g;
 const ABBREVIATION_STOP = /([a-zа-я\u0621-\u064A/])\./g;
 const AFFIXED_NUMBER = /^(\D*?)([.,]?\d(?:[\d.,' ]*\d)?)(?:[.,]-{0,2})?(\D*)$/;

@@ -66,6 +66,11 @@ function hasCounterpartyNames({ values }: ColumnProfile): boolean {
   return !isConstant && !values.every((value) => /^[a-z]{2}\d{2}[a-z\d ]{11,}$/i.test(value));
 }
 
+/** Returns the columns that may name the counterparty, fullest first. */
+function listNameColumns(columns: ColumnProfile[]): ColumnProfile[] {
+  return columns.filter(hasCounterpartyNames).sort((left, right) => right.values.length - left.values.length);
+}
+
 /** Returns the column with the most varied wording. */
 function findDescriptiveColumn(columns: ColumnProfile[]): ColumnProfile | undefined {
   return findMaxBy(columns, ({ values }) => {
@@ -109,8 +114,8 @@ export function detectMapping(
   assignRole('status', findStatusColumn(listTextColumns()));
   assignRole('account', findNamedColumn(listTextColumns(), 'account'));
   assignRole('category', findNamedColumn(listTextColumns(), 'category'));
-  assignRole('payee', findNamedColumn(listTextColumns().filter(hasCounterpartyNames), 'payee'));
-  assignRole('payer', findNamedColumn(listTextColumns().filter(hasCounterpartyNames), 'payer'));
+  assignRole('payee', findNamedColumn(listNameColumns(listTextColumns()), 'payee'));
+  assignRole('payer', findNamedColumn(listNameColumns(listTextColumns()), 'payer'));
   assignRole('note', findNamedColumn(listTextColumns(), 'note'));
   // Columns that are blank or numeric in this file may be filled in the next one that the mapping is remembered for.
   for (const role of ['payee', 'category', 'status'] as const) assignRole(role, findNamedColumn(freeColumns, role));
