@@ -1,4 +1,5 @@
 import { decodeText, encodeText } from '../bytes';
+import type { GitObject } from './objects';
 import type { ObjectStore } from './objectStore';
 
 export const DEFAULT_AUTHOR_NAME = 'Counterfoil';
@@ -37,6 +38,11 @@ export function buildSignature(name: string, instant: Date): Signature {
   };
 }
 
+/** Returns an ISO timestamp. Git accepts times that a Date cannot hold, so those are clamped. */
+export function getSignatureTime({ timestamp }: Signature): string {
+  return new Date(Math.min(timestamp * 1000, Date.UTC(9999, 0))).toISOString();
+}
+
 /** The message is reduced to one line, so that a user's text cannot add a trailer or a terminal escape. */
 export function stageCommit(objects: ObjectStore, { treeId, parentIds, author, message }: Commit): Promise<string> {
   const signature = `${author.name} <${author.email}> ${author.timestamp} ${author.utcOffset}`;
@@ -50,9 +56,8 @@ export function stageCommit(objects: ObjectStore, { treeId, parentIds, author, m
   return objects.stageObject('commit', encodeText(`${headers.join('\n')}\n\n${subject}\n`));
 }
 
-export async function readCommit(objects: ObjectStore, commitId: string): Promise<Commit> {
-  const text = decodeText((await objects.readObject(commitId)).content);
-  const [header = '', ...paragraphs] = text.split('\n\n');
+function parseCommit({ id: commitId, content }: GitObject): Commit {
+  const [header = '', ...paragraphs] = decodeText(content).split('\n\n');
   const treeId = /^tree (\w{40})$/m.exec(header)?.[1];
   if (!treeId) throw new Error(`Object ${commitId} is not a commit`);
   const [, name = '', email = '', timestamp = '0', utcOffset = '+0000'] =
@@ -63,6 +68,16 @@ export async function readCommit(objects: ObjectStore, commitId: string): Promis
     author: { name, email, timestamp: Number(timestamp), utcOffset },
     message: paragraphs.join('\n\n').trim(),
   };
+}
+
+export async function readCommit(objects: ObjectStore, commitId: string): Promise<Commit> {
+  return parseCommit(await objects.readObject(commitId));
+}
+
+/** Resolves to undefined for a commit that is not on this device, such as the parent of the first one fetched. */
+export async function findCommit(objects: ObjectStore, commitId: string): Promise<Commit | undefined> {
+  const object = await objects.findObject(commitId);
+  return object && parseCommit(object);
 }
 
 /** An undefined commit, the head of an empty repository, has the undefined (empty) tree. */

@@ -34,6 +34,8 @@ export interface ObjectStore {
   getGitOptions(): GitOptions;
   /** Resolves to undefined if the object is not on this device. Rejects with `ledger.damaged` if it is corrupt. */
   findObject(objectId: string): Promise<GitObject | undefined>;
+  /** Does not read a loose object, so it is cheap for a receipt. */
+  hasObject(objectId: string): Promise<boolean>;
   /** Like `findObject`, but a missing object is also `ledger.damaged`. */
   readObject(objectId: string): Promise<GitObject>;
   /** Makes the object readable at once, and resolves to its id. It is on disk after `flushObjects`. */
@@ -44,7 +46,7 @@ export interface ObjectStore {
   /** Writes `objects` to disk at once. Needs no lock. */
   writeLooseObjects(objects: readonly GitObject[]): Promise<void>;
   writePack(pack: Pack): Promise<void>;
-  /** Frees the packs that isomorphic-git holds in memory. */
+  /** Frees the packs that isomorphic-git holds in memory, and lists the pack directory again on the next read. */
   releasePackCache(): void;
 }
 
@@ -90,6 +92,11 @@ export function createObjectStore(
     writeLooseObjects,
     writePack,
     getGitOptions: () => gitOptions,
+    async hasObject(objectId) {
+      return (
+        ((await fileSystem.getPathInfo(getLooseObjectPath(objectId))) ?? (await findObject(objectId))) !== undefined
+      );
+    },
     async readObject(objectId) {
       const object = await findObject(objectId);
       if (!object) throw new AppError('ledger.damaged', { objectId, cause: 'The object is missing' });
@@ -123,7 +130,7 @@ export function createObjectStore(
       unflushedObjects = [];
     },
     releasePackCache() {
-      gitOptions = { ...gitOptions, cache: {} };
+      gitOptions = { ...gitOptions, fs: createGitFileSystem(fileSystem), cache: {} };
     },
   };
 }

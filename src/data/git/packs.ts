@@ -1,7 +1,7 @@
 // Writes git's pack format and version 2 of its index, as described in gitformat-pack(5). No object is a delta.
 import { Buffer } from 'buffer';
 import { buf as computeCrc32 } from 'crc-32';
-import { type ZlibOptions, zlibSync } from 'fflate';
+import { zlibSync } from 'fflate';
 
 import type { Cryptography } from '../../domain/platform/device';
 import { createYielder } from '../../domain/scheduling';
@@ -10,6 +10,9 @@ import type { GitObject } from './objects';
 
 const FORMAT_VERSION = 2;
 const INDEX_SIGNATURE = 0xff744f63;
+const SHA1_BYTE_COUNT = 20;
+/** The object ids follow the signature, the version and the fan-out table, whose last entry is their count. */
+const INDEX_IDS_OFFSET = (2 + 256) * 4;
 const TYPE_CODES = { commit: 1, tree: 2, blob: 3, tag: 4 };
 
 interface PackEntry {
@@ -42,7 +45,7 @@ function encodeIndex(entries: PackEntry[], packChecksum: Uint8Array): Uint8Array
   const ids = Buffer.from(sortedEntries.map(({ id }) => id).join(''), 'hex');
   let entryCount = 0;
   const fanOutTable = Array.from({ length: 256 }, (_, firstByte) => {
-    while (ids[entryCount * 20] === firstByte) entryCount++;
+    while (ids[entryCount * SHA1_BYTE_COUNT] === firstByte) entryCount++;
     return entryCount;
   });
   return concatBytes([
@@ -54,18 +57,33 @@ function encodeIndex(entries: PackEntry[], packChecksum: Uint8Array): Uint8Array
   ]);
 }
 
-export async function encodePack(
-  cryptography: Cryptography,
-  objects: readonly GitObject[],
-  compression: ZlibOptions = { level: 0 },
-): Promise<Pack> {
+export function listIndexedObjectIds(indexBytes: Uint8Array): string[] {
+  const buffer = toBuffer(indexBytes);
+  return Array.from({ length: buffer.readUInt32BE(INDEX_IDS_OFFSET - 4) }, (_, index) => {
+    const offset = INDEX_IDS_OFFSET + index * SHA1_BYTE_COUNT;
+    return buffer.toString('hex', offset, offset + SHA1_BYTE_COUNT);
+  });
+}
+
+/** A pack and its index each end with the SHA-1 of their other bytes. */
+export async function hasValidChecksum(cryptography: Cryptography, bytes: Uint8Array): Promise<boolean> {
+  const checksum = await cryptography.computeSha1(bytes.subarray(0, -SHA1_BYTE_COUNT));
+  return toBuffer(checksum).equals(toBuffer(bytes.subarray(-SHA1_BYTE_COUNT)));
+}
+
+export function getPackName(packBytes: Uint8Array): string {
+  return `pack-${toBuffer(packBytes.subarray(-SHA1_BYTE_COUNT)).toString('hex')}`;
+}
+
+/** Uses zlib's stored blocks, since deflating without a JIT takes longer than the bytes that it saves. */
+export async function encodePack(cryptography: Cryptography, objects: readonly GitObject[]): Promise<Pack> {
   const yieldIfDue = createYielder();
   const header = concatBytes([encodeText('PACK'), encodeIntegers([FORMAT_VERSION, objects.length])]);
   const chunks = [header];
   const entries: PackEntry[] = [];
   let offset = header.length;
   for (const object of objects) {
-    const chunk = concatBytes([encodeEntryHeader(object), zlibSync(object.content, compression)]);
+    const chunk = concatBytes([encodeEntryHeader(object), zlibSync(object.content, { level: 0 })]);
     chunks.push(chunk);
     entries.push({ id: object.id, offset, crc32: computeCrc32(chunk) });
     offset += chunk.length;
@@ -74,9 +92,10 @@ export async function encodePack(
   const packBody = concatBytes(chunks);
   const packChecksum = await cryptography.computeSha1(packBody);
   const indexBody = encodeIndex(entries, packChecksum);
+  const packBytes = concatBytes([packBody, packChecksum]);
   return {
-    name: `pack-${toBuffer(packChecksum).toString('hex')}`,
-    packBytes: concatBytes([packBody, packChecksum]),
+    name: getPackName(packBytes),
+    packBytes,
     indexBytes: concatBytes([indexBody, await cryptography.computeSha1(indexBody)]),
   };
 }

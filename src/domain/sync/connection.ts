@@ -39,7 +39,6 @@ export interface LedgerSummary {
 }
 
 export interface ConnectionPreview {
-  /** With the URL that the host answered on. */
   remote: RemoteLocation;
   /**
    * - `empty`: the repository has no branch.

@@ -67,7 +67,7 @@ export interface Sync extends Observable<SyncStatus> {
   /** Downloads every file of `listMissingFiles`, as an export or a disconnect needs. */
   downloadMissingFiles(options?: DownloadOptions): Promise<void>;
 
-  /** Packs one batch of loose git objects, and resolves to whether another batch remains. `startSync` calls it. */
+  /** Packs one batch of loose git objects, and resolves to whether there was one. `startSync` calls it. */
   packLooseObjects(): Promise<boolean>;
 }
 

@@ -1,4 +1,5 @@
 import type { AppError } from '../errors';
+import { isSyncError } from './syncErrors';
 
 export interface RemoteLocation {
   /** Holds no credentials. */
@@ -48,4 +49,16 @@ export interface PendingChange {
   message: string;
   /** ISO timestamp. */
   committedAt: string;
+}
+
+export function getSyncState(status: Omit<SyncStatus, 'state'>, isOnline: boolean): SyncState {
+  const { remote, question, error, conflictCount, pendingCount } = status;
+  // The remote worked when it was connected, so an answer that is not git's comes from a captive portal.
+  const isUnreachable = isSyncError(error, 'offline', 'unreachable', 'timeout', 'notGitRepository');
+  if (!remote) return 'localOnly';
+  if (question) return 'question';
+  if (error && !isUnreachable) return 'error';
+  if (conflictCount > 0) return 'conflict';
+  if (!isOnline || isUnreachable) return 'offline';
+  return pendingCount > 0 ? 'pending' : 'synced';
 }

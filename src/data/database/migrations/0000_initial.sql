@@ -3,6 +3,10 @@ CREATE TABLE `conflicts` (
 	`record_id` text NOT NULL,
 	`base_content` text,
 	`local_content` text,
+	`local_receipt_blob_id` text,
+	`paths` text NOT NULL,
+	`local_author` text NOT NULL,
+	`remote_author` text NOT NULL,
 	PRIMARY KEY(`kind`, `record_id`)
 );
 --> statement-breakpoint
