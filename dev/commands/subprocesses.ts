@@ -3,7 +3,7 @@ import { execFile, type ExecFileOptions } from 'node:child_process';
 import { REPOSITORY_DIRECTORY } from './prerequisites';
 
 /** Nothing here needs Expo's services, so its CLI behaves the same with and without a network. */
-export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
 
 /** Arguments of `poetry`, to be run in server/. */
 export const MANAGE_ARGUMENTS = ['run', 'python', '../dev/server/manage.py'];

@@ -26,7 +26,7 @@ def drop_data() -> None:
         connection.execute(text(f"DROP DATABASE IF EXISTS {quoted_name} WITH (FORCE)"))
 
     redis_client = get_redis(app)
-    for key in redis_client.scan_iter(f"{key_prefix}:*"):
+    for key in redis_client.scan_iter(f"{key_prefix}:*", count=1000):
         redis_client.delete(key)
 
 

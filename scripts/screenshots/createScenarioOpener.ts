@@ -19,11 +19,14 @@ export function createScenarioOpener(
   const preparations: Partial<Record<PreparedState, Promise<void>>> = {};
 
   async function prepareTemplate(startState: PreparedState): Promise<void> {
-    const { page, runSetUp, assertNoErrors } = await openDevice(context, urls, { device: startState });
-    await runSetUp(SET_UP_NAMES[startState]);
-    await page.evaluate(() => window.counterfoil.flushStorage());
-    await page.close();
-    assertNoErrors();
+    const template = await openDevice(context, urls, { device: startState });
+    await template.runSetUp(SET_UP_NAMES[startState]);
+    // The first launch after a write verifies it. This spares every scenario that work.
+    await template.restartApp();
+    await template.waitForServices();
+    await template.page.evaluate(() => window.counterfoil.flushStorage());
+    await template.page.close();
+    template.assertNoErrors();
   }
 
   return async ({ name, startState, query }) => {

@@ -4,8 +4,8 @@ import { test } from 'node:test';
 import { type BrowserDevice, openDevice } from './harness/openDevice';
 import { getStackUrls, openTestDevice } from './harness/openTestDevice';
 
-async function countAccounts({ page }: BrowserDevice) {
-  await page.waitForFunction(() => 'counterfoil' in window);
+async function countAccounts({ page, waitForServices }: BrowserDevice) {
+  await waitForServices();
   return page.evaluate(() => window.counterfoil.services.ledger.listRecords('account').length);
 }
 

@@ -17,8 +17,10 @@ export interface BrowserDevice extends Pick<PageApi, 'runSetUp'> {
   tap(name: string | RegExp): Promise<void>;
   fillField(label: string, text: string): Promise<void>;
   waitForText(text: string | RegExp): Promise<void>;
-  /** Reloads the page once every change is stored. */
+  /** Reloads the page once every change is stored. The app may then stop at its lock or recovery screen. */
   restartApp(): Promise<void>;
+  /** Waits until the app runs and `window.counterfoil` exists. */
+  waitForServices(): Promise<void>;
   /** Throws if the page had an uncaught exception or logged an error. */
   assertNoErrors(): void;
 }
@@ -59,13 +61,18 @@ export async function openDevice(
     if (errors.length > 0) throw new Error(`The page reported errors:\n${errors.join('\n')}`);
   }
 
+  async function waitForServices(): Promise<void> {
+    await page.waitForFunction(() => 'counterfoil' in window).finally(assertNoErrors);
+  }
+
   await page.goto(`${previewUrl}/?${new URLSearchParams({ ...DEFAULT_QUERY, serverUrl, ...query })}`);
-  await page.waitForFunction(() => 'counterfoil' in window).finally(assertNoErrors);
+  await waitForServices();
 
   return {
     page,
     serverUrl,
     assertNoErrors,
+    waitForServices,
     tap: (name) =>
       (['button', 'tab', 'radio', 'checkbox', 'switch', 'link'] as const)
         .map((role) => page.getByRole(role, { name, exact: true }))
