@@ -8,12 +8,9 @@ jest.mock(
 
 configure({ asyncUtilTimeout: 20_000 });
 
-/** Library noise: state that these components set from their own timers, and gestures that Jest cannot compile. */
-const IGNORED_ERRORS = [
-  /not wrapped in act.* (BottomTabView|ForwardRef\(FlashList\)|StickyHeaders|ViewHolderCollection|VirtualizedList|Icon)$/s,
-  /^\[react-native-gesture-handler\] Some of the callbacks/,
-];
+/** These library components set their own state from timers, which no test can wrap in `act`. */
+const LIBRARY_ACT_WARNING = /not wrapped in act.* (BottomTabView|ForwardRef\(FlashList\)|StickyHeaders|ViewHolderCollection|VirtualizedList|Icon)$/s;
 const logError = console.error;
 console.error = (...values) => {
-  if (!IGNORED_ERRORS.some((pattern) => pattern.test(values.join(' ')))) logError(...values);
+  if (!LIBRARY_ACT_WARNING.test(values.join(' '))) logError(...values);
 };
