@@ -34,10 +34,13 @@ module.exports = {
       preset: 'jest-expo',
       resolver: 'react-native-worklets/jest/resolver.js',
       // The CommonJS build of this module hides its worklets from the Babel plugin.
-      moduleNameMapper: { '^react-native-gesture-handler/ReanimatedSwipeable$': 'react-native-gesture-handler/lib/module/components/ReanimatedSwipeable' },
+      moduleNameMapper: {
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          'react-native-gesture-handler/lib/module/components/ReanimatedSwipeable',
+      },
       testMatch: ['**/*.test.tsx', '<rootDir>/src/data/platform/**/*.test.ts'],
       setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup/removeMissingHermesApis.ts'],
-      setupFilesAfterEnv: ['<rootDir>/test/setup/setUpNativeModules.ts'],
+      setupFilesAfterEnv: ['<rootDir>/test/setup/setUpNativeModules.ts', '<rootDir>/test/setup/restoreNodeFetch.ts'],
     },
   ],
 };

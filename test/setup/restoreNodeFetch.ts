@@ -1,0 +1,7 @@
+// jest-expo replaces fetch with a stub of the native module. Node's own lets the app reach the tests' loopback servers.
+import { runInThisContext } from 'node:vm';
+
+const nodeGlobals = runInThisContext('globalThis');
+for (const name of ['Blob', 'fetch', 'FormData', 'Headers', 'ReadableStream', 'Request', 'Response']) {
+  Object.defineProperty(globalThis, name, { value: nodeGlobals[name], configurable: true, writable: true });
+}
