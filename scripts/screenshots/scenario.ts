@@ -12,3 +12,14 @@ export interface Scenario {
   /** Drives the English UI to the state to save, and waits until that state shows. */
   runSteps(device: BrowserDevice): Promise<void>;
 }
+
+/** A scenario that starts from the sample ledger and taps each of `controlNames` in turn. */
+export function buildTapScenario(name: string, controlNames: (string | RegExp)[]): Scenario {
+  return {
+    name,
+    startState: 'sampleLedger',
+    async runSteps({ tap }) {
+      for (const controlName of controlNames) await tap(controlName);
+    },
+  };
+}
