@@ -1,6 +1,8 @@
 """The OCR reader with its real engine, on drawn receipts."""
 
 import json
+import subprocess
+import sys
 
 import pytest
 from click.testing import CliRunner
@@ -58,3 +60,16 @@ def test_command_reports_an_invalid_file(runner, tmp_path):
     result = runner.invoke(read_file, [str(path)])
 
     assert (result.exit_code, result.stderr) == (1, "Error: The input is not a complete JPEG.\n")
+
+
+def test_engine_writes_no_telemetry_or_temporary_file(tmp_path):
+    path = tmp_path / "receipt.jpg"
+    draw_receipt().save(path)
+
+    subprocess.run(
+        [sys.executable, "-m", "counterfoil.reading", path],
+        env={"HOME": str(tmp_path), "TMPDIR": str(tmp_path)},
+        check=True,
+    )
+
+    assert list(tmp_path.iterdir()) == [path]

@@ -1,6 +1,7 @@
 """Text recognition with RapidOCR and the models in its wheel."""
 
 import math
+import os
 import unicodedata
 from collections.abc import Sequence
 from functools import cache
@@ -42,6 +43,8 @@ def recognize_lines(image: Image) -> list[Line]:
 
 @cache
 def _load_engine() -> Any:
+    # ONNX Runtime reports usage to Microsoft unless this is set before it initializes.
+    os.environ["ORT_DISABLE_TELEMETRY"] = "1"
     # The import loads OpenCV and ONNX Runtime, which only a process that reads a receipt needs.
     from rapidocr import RapidOCR
 

@@ -28,7 +28,7 @@ class TextBox:
 class Line:
     text: str
     height: float = 1
-    # Of the rightmost box, which is where an amount stands.
+    # Of the rightmost box with a digit, which holds the amount, or else of the rightmost box.
     confidence: float = 1
 
 
@@ -81,8 +81,9 @@ def _do_overlap(first: TextBox, second: TextBox) -> bool:
 
 def _join_boxes(boxes: list[TextBox]) -> Line:
     ordered_boxes = sorted(boxes, key=lambda box: box.center_x)
+    numeric_boxes = [box for box in ordered_boxes if any(map(str.isdigit, box.text))]
     return Line(
         text=" ".join(box.text for box in ordered_boxes),
         height=max(box.height for box in boxes),
-        confidence=ordered_boxes[-1].confidence,
+        confidence=(numeric_boxes or ordered_boxes)[-1].confidence,
     )
