@@ -77,6 +77,8 @@ def _init_celery(app: Flask) -> None:
             **REDIS_TIMEOUT_OPTIONS,
         },
         task_ignore_result=True,
+        # A prefetched message cannot be overtaken by one of higher priority.
+        worker_prefetch_multiplier=1,
     )
     celery.set_default()
     app.extensions["celery"] = celery

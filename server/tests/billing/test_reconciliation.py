@@ -1,7 +1,9 @@
 import pytest
 from sqlalchemy import select
 
+from counterfoil.billing.inbox import process_notification
 from counterfoil.billing.models import InboxEntry, Store, Subscription, SubscriptionState
+from counterfoil.billing.reconciliation import queue_reconciliations, reconcile_subscription
 from counterfoil.database import db
 from counterfoil_dev.billing.records import build_record
 from tests.billing.drivers import (
@@ -12,7 +14,7 @@ from tests.billing.drivers import (
     get_time,
 )
 from tests.billing.factories import build_subscription, create_subscription
-from tests.task_queue import run_scheduled_task
+from tests.task_queue import run_scheduled_task, take_queued_tasks
 
 AN_HOUR_AGO = get_time(-1 / 24)
 TWO_DAYS_AGO = get_time(-2)
@@ -79,6 +81,16 @@ def test_failed_check_waits_for_the_next_interval(google_adapter, device):
     run_scheduled_task("reconcile")
 
     assert len(google_adapter.get_requests(FETCH_URL)) == 1
+
+
+def test_notification_overtakes_a_queued_reconciliation(google_play, device):
+    create_play_subscription(device, checked_at=TWO_DAYS_AGO)
+    queue_reconciliations()
+
+    google_play.send_notification(build_play_purchase())
+
+    task_names = [signature.task for signature in take_queued_tasks()]
+    assert task_names == [process_notification.name, reconcile_subscription.name]
 
 
 def test_deletes_only_long_expired_subscriptions_without_installs(install):

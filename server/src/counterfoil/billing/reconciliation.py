@@ -16,6 +16,8 @@ from counterfoil.billing.subscriptions import get_linked_install_ids, save_snaps
 from counterfoil.database import db
 
 BATCH_SIZE = 1000
+# A batch must not delay notifications. With Redis, 0 is the highest priority and the default.
+LOWEST_PRIORITY = 9
 REGULAR_INTERVAL = timedelta(days=1)
 URGENT_INTERVAL = timedelta(minutes=15)
 # Covers Google Play's longest pause (3 months) and an account hold (60 days) after it.
@@ -35,7 +37,7 @@ def queue_reconciliations() -> None:
         .limit(BATCH_SIZE)
     ).all()
     for subscription_id in subscription_ids:
-        reconcile_subscription.delay(subscription_id)
+        reconcile_subscription.apply_async((subscription_id,), priority=LOWEST_PRIORITY)
     db.session.execute(
         update(Subscription)
         .where(Subscription.id.in_(subscription_ids))
@@ -44,7 +46,12 @@ def queue_reconciliations() -> None:
     db.session.commit()
 
 
-@shared_task(autoretry_for=(StoreUnavailableError,), retry_backoff=30, max_retries=4)
+@shared_task(
+    autoretry_for=(StoreUnavailableError,),
+    retry_backoff=30,
+    max_retries=4,
+    priority=LOWEST_PRIORITY,
+)
 def reconcile_subscription(subscription_id: UUID) -> None:
     subscription = db.session.get(Subscription, subscription_id)
     if subscription is None:
