@@ -46,12 +46,7 @@ def queue_reconciliations() -> None:
     db.session.commit()
 
 
-@shared_task(
-    autoretry_for=(StoreUnavailableError,),
-    retry_backoff=30,
-    max_retries=4,
-    priority=LOWEST_PRIORITY,
-)
+@shared_task(autoretry_for=(StoreUnavailableError,), retry_backoff=30, max_retries=4)
 def reconcile_subscription(subscription_id: UUID) -> None:
     subscription = db.session.get(Subscription, subscription_id)
     if subscription is None:
