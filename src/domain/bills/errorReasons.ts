@@ -1,1 +1,1 @@
-export type BillErrorReason = never;
+export type BillErrorReason = 'invalidDueDate' | 'invalidRemindDays';

@@ -33,3 +33,18 @@ export function reopenBill(bill: Bill, dueDate: string): Bill {
   if (bill.repeat === 'none') return bill.dueDate === dueDate ? { ...bill, isPaid: undefined } : bill;
   return getNextDueDate({ ...bill, dueDate }) === bill.dueDate ? { ...bill, dueDate } : bill;
 }
+
+/** Returns whether `bill` is a one-off that was paid or skipped. */
+export function isBillClosed({ repeat, isPaid = false }: Bill): boolean {
+  return repeat === 'none' && isPaid;
+}
+
+/** Yields the date of each unpaid occurrence in order. For a repeating bill the sequence is infinite. */
+export function* iterateDueDates(bill: Bill): Generator<string> {
+  const anchorDate = bill.anchorDate ?? bill.dueDate;
+  let dueDate = isBillClosed(bill) ? undefined : bill.dueDate;
+  while (dueDate) {
+    yield dueDate;
+    dueDate = getNextDueDate({ ...bill, anchorDate, dueDate });
+  }
+}

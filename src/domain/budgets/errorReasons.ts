@@ -1,1 +1,1 @@
-export type BudgetErrorReason = never;
+export type BudgetErrorReason = 'awaitingRate' | 'categoryRequired';

@@ -1,1 +1,1 @@
-export type CategoryErrorReason = never;
+export type CategoryErrorReason = 'duplicateName' | 'sameCategory';
