@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { LabeledAction } from '../../components';
+import { skipBill } from '../../domain/bills/editBills';
+import { getPaymentDraft } from '../../domain/bills/getPaymentDraft';
+import { getNextDueDate } from '../../domain/bills/recurrence';
+import type { Bill } from '../../domain/records/schemas';
+import { useAction } from '../../hooks/useAction';
+import { useCommitToast } from '../../hooks/useCommitToast';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useServices } from '../../hooks/useServices';
+
+export function useBillActions(bill: Bill): { payAction: LabeledAction; skipAction: LabeledAction } {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const services = useServices();
+  const { decimalMark, formatDate } = useFormatter();
+  const showCommitToast = useCommitToast();
+
+  const skip = useAction(async () => {
+    const nextDueDate = getNextDueDate(bill);
+    const message = nextDueDate
+      ? t('bills.skip.doneUntil', { date: formatDate(nextDueDate, 'short') })
+      : t('bills.skip.done');
+    showCommitToast(message, await skipBill(services, bill));
+  });
+
+  function openPaymentDraft(): void {
+    navigation.navigate('DraftReview', { draft: getPaymentDraft(services, { bill, decimalMark }) });
+  }
+
+  return {
+    payAction: { label: t('bills.pay.action'), onPress: openPaymentDraft },
+    skipAction: { label: t('bills.skip.action'), onPress: skip.run },
+  };
+}
