@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+
 const TIME_SLICE_MS = 25;
 
 export interface Progress {
@@ -34,4 +36,20 @@ export function scaleProgress(
 /** For work that nobody waits for, and that its next trigger repeats if it fails. */
 export function runInBackground(task: Promise<unknown>): void {
   task.catch((error: unknown) => console.warn('A background task failed', error));
+}
+
+/** Returns a trigger that runs `task` in the background, one run at a time. Triggers during a run cause one more. */
+export function coalesceRuns(task: () => Promise<unknown>): () => void {
+  const mutex = new Mutex();
+  let isQueued = false;
+  return () => {
+    if (isQueued) return;
+    isQueued = true;
+    runInBackground(
+      mutex.runExclusive(() => {
+        isQueued = false;
+        return task();
+      }),
+    );
+  };
 }

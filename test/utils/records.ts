@@ -3,9 +3,16 @@ import { randomUUID } from 'node:crypto';
 import { fileDraft } from '../../src/domain/drafts/fileDraft';
 import { buildDraft } from '../../src/domain/drafts/manageDrafts';
 import { getRecord, putRecord } from '../../src/domain/ledger/changes';
+import { getConversionContext } from '../../src/domain/rates/convertTransaction';
 import type { Account, Bill, RecordByKind, RecordKind, Transaction } from '../../src/domain/records/schemas';
 import type { Services } from '../../src/domain/services';
-import type { TransactionFields } from '../../src/domain/transactions/transactionForm';
+import { updateTransaction } from '../../src/domain/transactions/editTransactions';
+import {
+  parseTransactionForm,
+  toFormValues,
+  type TransactionFields,
+  type TransactionFormValues,
+} from '../../src/domain/transactions/transactionForm';
 
 export function buildTransactionRecord(fields: Partial<Transaction> = {}): Transaction {
   return {
@@ -76,4 +83,13 @@ export async function fileTransaction(
     fields: { ...defaults, ...fields, accountId: fields.accountId ?? getCashAccountId(services) },
   });
   return getRecord(services.ledger, 'transaction', draft.id);
+}
+
+/** Opens `original` in the form, changes some of its values and saves it. */
+export function submitEdit(services: Services, original: Transaction, changes: Partial<TransactionFormValues>) {
+  const context = { ...getConversionContext(services), decimalMark: '.' as const, original };
+  return updateTransaction(services, {
+    original,
+    fields: parseTransactionForm({ ...toFormValues(original, '.'), ...changes }, context),
+  });
 }

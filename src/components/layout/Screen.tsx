@@ -121,5 +121,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: GUTTER },
-  footer: { gap: SPACING.xs, paddingHorizontal: GUTTER, paddingTop: SPACING.sm, backgroundColor: colors.page },
+  footer: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingTop: SPACING.sm, backgroundColor: colors.page },
 }));

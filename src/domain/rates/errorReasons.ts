@@ -1,1 +1,1 @@
-export type RateErrorReason = never;
+export type RateErrorReason = 'offline' | 'unreachable';

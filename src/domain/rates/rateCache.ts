@@ -1,10 +1,13 @@
 import type { DateRange } from '../dates/calendar';
 import type { Revisioned } from '../ledger/ledger';
 
-/** One unit of `base` is worth `value` units of `quote`, as published on `date`. */
-export interface Rate {
+export interface CurrencyPair {
   base: string;
   quote: string;
+}
+
+/** One unit of `base` is worth `value` units of `quote`, as published on `date`. */
+export interface Rate extends CurrencyPair {
   date: string;
   value: string;
   source: string;
@@ -18,5 +21,8 @@ export type RateRun = Rate & DateRange;
 export interface RateCache extends Revisioned {
   findRate(base: string, quote: string, date: string): Rate | undefined;
   findLatestRate(base: string, quote: string): Rate | undefined;
-  storeRates(runs: readonly RateRun[]): void;
+  /** Returns whether no official rate exists for `date`, so that waiting for one is pointless. */
+  isRateUnavailable(base: string, quote: string, date: string): boolean;
+  /** A provisional run never replaces a final one. */
+  storeRates(runs: readonly RateRun[], unavailableRanges?: readonly (CurrencyPair & DateRange)[]): void;
 }

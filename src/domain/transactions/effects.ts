@@ -68,14 +68,18 @@ function listCategoryEntries(transaction: Transaction, homeMinor: number | null)
 /** An account that the ledger lacks has no known currency, so its entries are in the home currency. */
 function listAccountEntries(
   { accountId, accountAmount, currency, transfer }: Transaction,
-  { accountCurrencies }: LedgerContext,
+  { accountCurrencies, settings }: LedgerContext,
   { amountMinor, homeMinor }: Pick<TransactionEffects, 'amountMinor' | 'homeMinor'>,
 ): AccountEntry[] {
+  function getMinorUnits(accountCurrency: string | undefined, statedAmount: string | undefined): number | null {
+    if (accountCurrency === undefined) return homeMinor;
+    if (statedAmount !== undefined) return toMinorUnits(statedAmount, accountCurrency);
+    if (accountCurrency === currency) return amountMinor;
+    return accountCurrency === settings?.homeCurrency ? homeMinor : null;
+  }
+
   function buildEntry(entryAccountId: string, statedAmount: string | undefined, sign: number): AccountEntry {
-    const accountCurrency = accountCurrencies.get(entryAccountId);
-    let minorUnits = accountCurrency === currency ? amountMinor : null;
-    if (accountCurrency === undefined) minorUnits = homeMinor;
-    else if (statedAmount !== undefined) minorUnits = toMinorUnits(statedAmount, accountCurrency);
+    const minorUnits = getMinorUnits(accountCurrencies.get(entryAccountId), statedAmount);
     return { accountId: entryAccountId, amountMinor: minorUnits && Math.abs(minorUnits) * sign };
   }
 

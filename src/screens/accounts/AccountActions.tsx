@@ -41,12 +41,11 @@ export function AccountActions({ account, onDone }: { account: Account; onDone()
     <>
       <RowCard>
         <ListRow
-          tile={{ icon: 'archive', color: HUES.yellow }}
+          tile={{ icon: 'archive', color: isArchiveBlocked ? HUES.grey : HUES.yellow }}
           title={t(`accounts.${action}.title`)}
           subtitle={t(isArchiveBlocked ? 'accounts.errors.balanceNotZero' : `accounts.${action}.hint`)}
           lineCount={4}
-          isDisabled={isArchiveBlocked}
-          onPress={toggleArchived.run}
+          onPress={isArchiveBlocked ? undefined : toggleArchived.run}
         />
         {!isUsed && (
           <ListRow

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { type RefreshControlProps, View } from 'react-native';
 
 import { CardItem, ListScreen } from '../../components';
@@ -50,6 +50,7 @@ export function MonthGroupList({
 }: MonthGroupListProps): ReactElement {
   const styles = useStyles();
   const { monthStartDay } = useLookups();
+  const [isScrolled, setIsScrolled] = useState(false);
   const items = useMemo(() => buildListItems(pages.items, monthStartDay), [pages.items, monthStartDay]);
   const headerIndices = useMemo(() => items.flatMap(({ type }, index) => (type === 'month' ? [index] : [])), [items]);
 
@@ -61,7 +62,9 @@ export function MonthGroupList({
       data={items}
       keyExtractor={(item) => (item.type === 'month' ? `month:${item.month}` : item.transaction.id)}
       getItemType={({ type }) => type}
-      stickyHeaderIndices={headerIndices}
+      // A list that changed while covered has no layout, and would pin a header over the summary until it scrolls.
+      stickyHeaderIndices={isScrolled ? headerIndices : undefined}
+      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
       // Keeping the position would leave a newly filed first row above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={pages.loadNextPage}

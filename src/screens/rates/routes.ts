@@ -1,5 +1,8 @@
 import type { Screens } from '../../navigation/routeParams';
+import { ChangeHomeCurrencyScreen } from './ChangeHomeCurrencyScreen';
 
-export type RateRouteParams = Record<never, undefined>;
+export type RateRouteParams = {
+  ChangeHomeCurrency: { currency: string };
+};
 
-export const RATE_SCREENS: Screens<RateRouteParams> = {};
+export const RATE_SCREENS: Screens<RateRouteParams> = { ChangeHomeCurrency: ChangeHomeCurrencyScreen };

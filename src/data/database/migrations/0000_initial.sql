@@ -119,3 +119,11 @@ CREATE TABLE `rates` (
 	`is_final` integer NOT NULL,
 	PRIMARY KEY(`base`, `quote`, `start_date`)
 );
+--> statement-breakpoint
+CREATE TABLE `unavailable_rates` (
+	`base` text NOT NULL,
+	`quote` text NOT NULL,
+	`start_date` text NOT NULL,
+	`end_date` text NOT NULL,
+	PRIMARY KEY(`base`, `quote`, `start_date`, `end_date`)
+);

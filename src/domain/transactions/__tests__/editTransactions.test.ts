@@ -1,20 +1,10 @@
 import { SAMPLE_JPEG } from '../../../../dev/fakes/sampleJpeg';
 import { createTestDevice } from '../../../../test/utils/createTestDevice';
-import { commitRecords, fileTransaction, getCashAccountId } from '../../../../test/utils/records';
+import { commitRecords, fileTransaction, getCashAccountId, submitEdit } from '../../../../test/utils/records';
 import { fileDraft } from '../../drafts/fileDraft';
 import { buildDraft } from '../../drafts/manageDrafts';
 import { undoCommit } from '../../ledger/undoCommit';
-import { getConversionContext } from '../../rates/convertTransaction';
-import { deleteTransaction, updateTransaction } from '../editTransactions';
-import { parseTransactionForm, toFormValues } from '../transactionForm';
-
-function submitEdit(services, original, changes) {
-  const context = { ...getConversionContext(services), decimalMark: '.', original };
-  return updateTransaction(services, {
-    original,
-    fields: parseTransactionForm({ ...toFormValues(original, '.'), ...changes }, context),
-  });
-}
+import { deleteTransaction } from '../editTransactions';
 
 it('makes no commit for a form that was saved unchanged', async () => {
   const { services, adapters } = await createTestDevice();

@@ -1,0 +1,49 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ErrorState, Header, ProgressView, Screen } from '../../components';
+import { changeHomeCurrency, previewHomeCurrency } from '../../domain/rates/changeHomeCurrency';
+import { useAction } from '../../hooks/useAction';
+import { useAsyncQuery } from '../../hooks/useAsyncQuery';
+import { useServices } from '../../hooks/useServices';
+import { useToast } from '../../hooks/useToast';
+import type { ScreenProps } from '../../navigation/routeParams';
+import { HomeCurrencyPreviewCards } from './HomeCurrencyPreviewCards';
+
+export function ChangeHomeCurrencyScreen({ navigation, route }: ScreenProps<'ChangeHomeCurrency'>): ReactElement {
+  const { currency } = route.params;
+  const { t } = useTranslation();
+  const services = useServices();
+  const showToast = useToast();
+  const { result: preview, error, retry } = useAsyncQuery(previewHomeCurrency, currency);
+  const [fraction, setFraction] = useState(0);
+
+  const change = useAction(async () => {
+    await changeHomeCurrency(services, currency, ({ completedCount, totalCount }) =>
+      setFraction(completedCount / totalCount),
+    );
+    if (navigation.isFocused()) navigation.goBack();
+    showToast({ message: t('rates.home.changed', { currency }) });
+  });
+
+  function renderContent(): ReactElement {
+    if (change.isRunning) return <ProgressView title={t('rates.home.converting', { currency })} fraction={fraction} />;
+    if (error) return <ErrorState error={error} title={t('rates.home.failed')} onRetry={retry} />;
+    return preview ? (
+      <HomeCurrencyPreviewCards currency={currency} preview={preview} />
+    ) : (
+      <ProgressView title={t('rates.home.downloading')} />
+    );
+  }
+
+  return (
+    <Screen
+      header={<Header title={t('rates.home.title')} leading={change.isRunning ? 'none' : 'close'} />}
+      footer={
+        preview && !change.isRunning && <Button label={t('rates.home.confirm', { currency })} onPress={change.run} />
+      }
+    >
+      {renderContent()}
+    </Screen>
+  );
+}
