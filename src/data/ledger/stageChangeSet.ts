@@ -30,7 +30,7 @@ export function encodeRecord(kind: RecordKind, record: LedgerRecord): Uint8Array
 /** Resolves to undefined if the record already has this content. */
 async function stageRecordChange(
   { index, objects }: Repository,
-  { kind, id, record }: RecordChange,
+  { kind, id, record, sourceFile }: RecordChange,
 ): Promise<{ versions: RecordVersions; edits: TreeEdit[] } | undefined> {
   const oldFile = index.findRecordFile(kind, id);
   const before = oldFile && parseValidRecordFile(kind, oldFile.content);
@@ -38,8 +38,8 @@ async function stageRecordChange(
 
   const edits: TreeEdit[] = oldFile ? [{ path: oldFile.path, blobId: undefined }] : [];
   if (record) {
-    const bytes = encodeRecord(kind, record);
-    const path = getRecordPath(kind, record);
+    const bytes = sourceFile ? await sourceFile.readBytes() : encodeRecord(kind, record);
+    const path = sourceFile?.path ?? getRecordPath(kind, record);
     if (path !== oldFile?.path && index.hasRecordFile(path)) throw new AppError('ledger.pathOccupied', { path });
     edits.push({ path, blobId: await objects.stageObject('blob', bytes) });
   }
@@ -56,7 +56,7 @@ async function stageFileContent({ objects }: Repository, { path, content }: File
 /** Stages `changeSet` as a child of the indexed commit, or resolves to undefined if it changes nothing. */
 export async function stageChangeSet(
   repository: Repository,
-  { message, records: recordChanges, files: fileChanges = [] }: ChangeSet,
+  { message, records: recordChanges, files: fileChanges = [], invalidFiles = [] }: ChangeSet,
   author: Signature,
   onProgress?: ProgressListener,
 ): Promise<LedgerCommit | undefined> {
@@ -86,6 +86,11 @@ export async function stageChangeSet(
       edits.push({ path: change.path, blobId });
     }
     progress.completedCount++;
+    await yieldIfDue();
+  }
+  for (const { path, readBytes } of invalidFiles) {
+    if (index.hasRecordFile(path)) throw new AppError('ledger.pathOccupied', { path });
+    edits.push({ path, blobId: await objects.stageObject('blob', await readBytes()) });
     await yieldIfDue();
   }
   if (edits.length === 0) return undefined;

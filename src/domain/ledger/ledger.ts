@@ -3,11 +3,19 @@ import type { FileProblem } from '../records/recordFiles';
 import type { LedgerRecord, LedgerSettings, RecordByKind, RecordKind } from '../records/schemas';
 import type { ProgressListener } from '../scheduling';
 
+/** A file on a record's path that is committed byte for byte, as a restore does. */
+export interface VerbatimFile {
+  path: string;
+  readBytes(): Promise<Uint8Array>;
+}
+
 /** Build one with `putRecord` or `deleteRecord`. */
 export interface RecordChange {
   kind: RecordKind;
   id: string;
   record: LedgerRecord | undefined;
+  /** The file that `record` was parsed from. Without it, `record` is serialized to its usual path. */
+  sourceFile?: VerbatimFile;
 }
 
 /** A change to a file that is not a record: bytes, bytes read on demand, a blob from the history, or a deletion. */
@@ -20,6 +28,8 @@ export interface ChangeSet {
   message: string;
   records: RecordChange[];
   files?: FileChange[];
+  /** Files that the index will skip. They replace no existing file, and Undo leaves them. */
+  invalidFiles?: VerbatimFile[];
 }
 
 export interface RecordVersions {
