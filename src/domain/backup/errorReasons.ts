@@ -1,1 +1,10 @@
-export type BackupErrorReason = never;
+export type BackupErrorReason =
+  | 'conflictsOpen'
+  | 'damagedEntry'
+  | 'entryTooLarge'
+  | 'newerFormat'
+  | 'noLedger'
+  | 'notZip'
+  | 'tooLarge'
+  | 'tooManyEntries'
+  | 'unsupportedZip';

@@ -1,6 +1,7 @@
 import type { Screens } from '../../navigation/routeParams';
+import { ExportScreen } from './ExportScreen';
 import { RestoreBackupScreen } from './RestoreBackupScreen';
 
-export type BackupRouteParams = { RestoreBackup: undefined };
+export type BackupRouteParams = { Export: undefined; RestoreBackup: undefined };
 
-export const BACKUP_SCREENS: Screens<BackupRouteParams> = { RestoreBackup: RestoreBackupScreen };
+export const BACKUP_SCREENS: Screens<BackupRouteParams> = { Export: ExportScreen, RestoreBackup: RestoreBackupScreen };
