@@ -1,6 +1,6 @@
 import { AppError } from '../errors';
 
-const MAX_FILE_MEGABYTES = 20;
+export const MAX_FILE_MEGABYTES = 20;
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
 export const MAX_ROW_COUNT = 100_000;
 /** Allows for empty lines, and for formats with many lines to a row. */

@@ -1,5 +1,6 @@
 import type { Screens } from '../../navigation/routeParams';
+import { ImportStatementScreen } from './ImportStatementScreen';
 
-export type StatementRouteParams = Record<never, undefined>;
+export type StatementRouteParams = { ImportStatement: undefined };
 
-export const STATEMENT_SCREENS: Screens<StatementRouteParams> = {};
+export const STATEMENT_SCREENS: Screens<StatementRouteParams> = { ImportStatement: ImportStatementScreen };

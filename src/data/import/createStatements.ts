@@ -1,0 +1,74 @@
+import { and, between, eq, gt, isNotNull, sql } from 'drizzle-orm';
+
+import type { KeyValueStore } from '../../domain/platform/storage';
+import { createYielder } from '../../domain/scheduling';
+import type { StatementProfile, Statements } from '../../domain/statements/services';
+import type { Database } from '../database/database';
+import { accountEntries, recordFiles, transactions } from '../database/schema/ledgerIndex';
+import { prepareLazily } from '../database/statements';
+import { readStatementSource } from './parseStatement';
+
+const PROFILES_KEY = 'statementProfiles';
+const PAGE_SIZE = 1_000;
+const BYTE_ORDER_MARK = '\uFEFF';
+const ROW_ID = sql<number>`rowid`;
+const IMPORT_ID = sql<string | null>`case when ${recordFiles.kind} = 'transaction' and ${recordFiles.problem} is null
+  then json_extract(ltrim(${recordFiles.content}, ${BYTE_ORDER_MARK}), '$.importId') end`;
+
+export function createStatements(database: Database, keyValueStore: KeyValueStore): Statements {
+  const getEntryStatement = prepareLazily(() =>
+    database
+      .select({
+        transactionId: transactions.id,
+        accountId: accountEntries.accountId,
+        date: transactions.date,
+        amountMinor: sql<number>`${accountEntries.amountMinor}`,
+        payee: transactions.payee,
+        type: transactions.type,
+        isPlain: sql`${transactions.splitCount} = 0 and ${transactions.billId} is null`.mapWith(Boolean),
+      })
+      .from(transactions)
+      .innerJoin(accountEntries, eq(accountEntries.transactionId, transactions.id))
+      .where(
+        and(
+          between(transactions.date, sql.placeholder('startDate'), sql.placeholder('endDate')),
+          isNotNull(accountEntries.amountMinor),
+        ),
+      )
+      .prepare(),
+  );
+  const getImportIdStatement = prepareLazily(() =>
+    database
+      .select({ rowId: ROW_ID, id: recordFiles.recordId, importId: IMPORT_ID })
+      .from(recordFiles)
+      .where(gt(ROW_ID, sql.placeholder('rowId')))
+      .orderBy(ROW_ID)
+      .limit(PAGE_SIZE)
+      .prepare(),
+  );
+
+  async function readProfiles(): Promise<Record<string, StatementProfile>> {
+    return JSON.parse((await keyValueStore.getItem(PROFILES_KEY)) ?? '{}');
+  }
+
+  return {
+    readSource: readStatementSource,
+    listEntries: (range) => getEntryStatement().all({ ...range }),
+    async listImportIds() {
+      const importIds = new Map<string, string>();
+      const yieldIfDue = createYielder();
+      let rowId: number | undefined = 0;
+      while (rowId !== undefined) {
+        const page = getImportIdStatement().all({ rowId });
+        for (const { id, importId } of page) if (id && importId) importIds.set(id, importId);
+        rowId = page.at(-1)?.rowId;
+        await yieldIfDue();
+      }
+      return importIds;
+    },
+    findProfile: async (accountId) => (await readProfiles())[accountId],
+    async saveProfile(accountId, profile) {
+      await keyValueStore.setItem(PROFILES_KEY, JSON.stringify({ ...(await readProfiles()), [accountId]: profile }));
+    },
+  };
+}
