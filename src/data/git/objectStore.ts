@@ -10,6 +10,7 @@ import type { WriteJournal } from '../files/writeJournal';
 import { createGitFileSystem } from './gitFileSystem';
 import {
   buildObject,
+  decodeLooseObject,
   encodeLooseObject,
   getLooseObjectPath,
   type GitObject,
@@ -50,6 +51,12 @@ export interface ObjectStore {
   releasePackCache(): void;
 }
 
+/** @throws Errors.NotFoundError */
+export async function readPackedObject(gitOptions: GitOptions, id: string): Promise<GitObject> {
+  const { type, object } = await readStoredObject({ ...gitOptions, oid: id, format: 'content' });
+  return { id, type: type as ObjectType, content: object as Uint8Array };
+}
+
 export function createObjectStore(
   fileSystem: FileSystem,
   cryptography: Cryptography,
@@ -59,12 +66,19 @@ export function createObjectStore(
   const stagedObjects = new Map<string, GitObject>();
   let unflushedObjects: GitObject[] = [];
 
+  /** isomorphic-git looks in the packs first for an object written after it listed the loose ones. */
+  async function findLooseObject(id: string): Promise<GitObject | undefined> {
+    const fileBytes = await fileSystem.readFile(getLooseObjectPath(id));
+    const object = fileBytes && (await decodeLooseObject(cryptography, fileBytes));
+    if (object && object.id !== id) throw new Error(`The content of the loose object has the id ${object.id}`);
+    return object;
+  }
+
   async function findObject(id: string): Promise<GitObject | undefined> {
     const stagedObject = stagedObjects.get(id);
     if (stagedObject) return stagedObject;
     try {
-      const { type, object } = await readStoredObject({ ...gitOptions, oid: id, format: 'content' });
-      return { id, type: type as ObjectType, content: object as Uint8Array };
+      return (await findLooseObject(id)) ?? (await readPackedObject(gitOptions, id));
     } catch (error) {
       if (error instanceof Errors.NotFoundError) return undefined;
       throw new AppError('ledger.damaged', { objectId: id, cause: getTechnicalMessage(error) }, { cause: error });

@@ -1,7 +1,7 @@
-import { zlibSync } from 'fflate';
+import { unzlibSync, zlibSync } from 'fflate';
 
 import type { Cryptography } from '../../domain/platform/device';
-import { concatBytes, encodeText, toBuffer } from '../bytes';
+import { concatBytes, decodeText, encodeText, toBuffer } from '../bytes';
 import { GIT_DIRECTORY } from '../files/directories';
 
 export type ObjectType = 'blob' | 'commit' | 'tag' | 'tree';
@@ -35,4 +35,12 @@ export function getLooseObjectPath(objectId: string): string {
 /** Uses zlib's stored blocks: a record fills one disk block either way, and a JPEG does not compress. */
 export function encodeLooseObject({ type, content }: GitObject): Uint8Array {
   return zlibSync(addObjectHeader(type, content), { level: 0 });
+}
+
+/** The id is computed from the content, so it differs from the file's name if the file is corrupt. */
+export function decodeLooseObject(cryptography: Cryptography, fileBytes: Uint8Array): Promise<GitObject> {
+  const bytes = unzlibSync(fileBytes);
+  const headerLength = bytes.indexOf(0);
+  const [type] = decodeText(bytes.subarray(0, headerLength)).split(' ');
+  return buildObject(cryptography, type as ObjectType, bytes.subarray(headerLength + 1));
 }

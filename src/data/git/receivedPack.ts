@@ -1,4 +1,4 @@
-import { indexPack, readObject } from 'isomorphic-git';
+import { indexPack } from 'isomorphic-git';
 
 import type { Cryptography } from '../../domain/platform/device';
 import type { FileSystem } from '../../domain/platform/storage';
@@ -6,8 +6,8 @@ import { createYielder, type ProgressListener } from '../../domain/scheduling';
 import { createSyncError } from '../../domain/sync/syncErrors';
 import { TEMPORARY_DIRECTORY } from '../files/directories';
 import { createGitFileSystem } from './gitFileSystem';
-import type { GitObject, ObjectType } from './objects';
-import type { ObjectStore } from './objectStore';
+import type { GitObject } from './objects';
+import { type ObjectStore, readPackedObject } from './objectStore';
 import { getPackName, hasValidChecksum } from './packs';
 
 /** A pack with no more objects than this is unpacked, as in git, so that frequent syncs do not leave many packs. */
@@ -56,8 +56,7 @@ export async function storeReceivedPack(
     if (isUnpacked) {
       const looseObjects: GitObject[] = [];
       for (const id of oids) {
-        const { type, object } = await readObject({ ...gitOptions, oid: id, format: 'content' });
-        looseObjects.push({ id, type: type as ObjectType, content: object as Uint8Array });
+        looseObjects.push(await readPackedObject(gitOptions, id));
         await yieldIfDue();
       }
       await objects.writeLooseObjects(looseObjects);

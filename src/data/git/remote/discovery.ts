@@ -20,14 +20,17 @@ export interface FetchCapabilities {
   hasFilter: boolean;
 }
 
+/** One flush packet follows the line that names the service, and another ends the advertisement. */
+function isTruncated(advertisement: string): boolean {
+  return !advertisement.replace(/^\w{4}# service=[a-z-]+\n?0000/, '').endsWith(FLUSH_PACKET);
+}
+
 function createHttpClient(endpoint: Endpoint): HttpClient {
   return {
     async request({ url, headers = {} }) {
       const response = await requestEndpoint(endpoint, { url, headers });
       // A truncated advertisement would read as a remote that lost its branches.
-      if (decodeText(response.body.subarray(-FLUSH_PACKET.length)) !== FLUSH_PACKET) {
-        throw createSyncError('unreachable', 'Truncated ref advertisement');
-      }
+      if (isTruncated(decodeText(response.body))) throw createSyncError('unreachable', 'Truncated ref advertisement');
       return { ...response, url, body: toByteStream(response.body) };
     },
   };
