@@ -11,6 +11,8 @@ export interface ConflictVersion<Kind extends RecordKind = RecordKind> {
 export interface ConflictOfKind<Kind extends RecordKind> {
   kind: Kind;
   id: string;
+  /** The version that both sides started from. Undefined if both added the record. */
+  baseRecord: RecordByKind[Kind] | undefined;
   mine: ConflictVersion<Kind>;
   /** The version at the current head, which the ledger shows meanwhile. */
   theirs: ConflictVersion<Kind>;

@@ -39,6 +39,7 @@ describe('a conflict', () => {
     expect(second.services.sync.listConflicts()).toMatchObject([
       {
         id,
+        baseRecord: { payee: 'Corner Shop' },
         mine: { record: { payee: 'Grocer' }, authorName: 'Ben', changedAt },
         theirs: { record: { payee: 'Baker' }, authorName: 'Ada', changedAt },
         differingFields: ['payee'],

@@ -50,6 +50,7 @@ export function describeConflict(context: SyncContext, conflict: StoredConflict)
   return {
     kind,
     id: recordId,
+    baseRecord: versions.base,
     mine: describeVersion(local, conflict.localAuthor),
     theirs: describeVersion(remote, conflict.remoteAuthor),
     differingFields: local && remote ? listDifferingFields(kind, local, remote) : [],
