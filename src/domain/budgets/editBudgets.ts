@@ -1,4 +1,4 @@
-import { shiftMonth } from '../dates/months';
+import { getMonthOfDate, shiftMonth } from '../dates/months';
 import { deleteRecord, getRecord, putRecord } from '../ledger/changes';
 import type { Ledger, LedgerCommit, RecordChange } from '../ledger/ledger';
 import { toMinorUnits } from '../money/amounts';
@@ -112,15 +112,36 @@ export function endBudget(
   });
 }
 
+/** Moves to `month` the start of each budget that begins one month later, after a month without a limit. */
+function planEarlierStarts({ budgets, ledger }: Pick<Services, 'budgets' | 'ledger'>, month: string): RecordChange[] {
+  const periods = budgets.listPeriods();
+  const { homeCurrency: currency } = ledger.getSettings();
+  const oldBudgets = periods
+    .map(({ budget }) => budget)
+    .filter(
+      ({ categoryId, startMonth }) => startMonth === shiftMonth(month, 1) && !findPeriod(periods, categoryId, month),
+    );
+  return replaceBudgets(
+    oldBudgets,
+    oldBudgets.map((budget) => ({ currency, ...budget, id: getBudgetId(budget.categoryId, month), startMonth: month })),
+  );
+}
+
+/** A later start day can move today into the previous month. A budget that began this month then begins there. */
 export function setMonthStartDay(
-  { ledger }: Pick<Services, 'ledger'>,
+  services: Pick<Services, 'budgets' | 'ledger' | 'today'>,
   monthStartDay: number,
 ): Promise<LedgerCommit | undefined> {
+  const { ledger, today } = services;
   return ledger.commitChanges(() => {
     const settings = getRecord(ledger, 'settings', SETTINGS_ID);
+    const month = getMonthOfDate(today.getState().date, monthStartDay);
     return {
       message: `Start each month on day ${monthStartDay}`,
-      records: [putRecord('settings', { ...settings, monthStartDay: monthStartDay === 1 ? undefined : monthStartDay })],
+      records: [
+        putRecord('settings', { ...settings, monthStartDay: monthStartDay === 1 ? undefined : monthStartDay }),
+        ...(month < getCurrentMonth(services) ? planEarlierStarts(services, month) : []),
+      ],
     };
   });
 }
