@@ -2,7 +2,6 @@
 
 import os
 import sys
-import tempfile
 from pathlib import Path
 
 import click
@@ -60,11 +59,9 @@ def run_server(host: str, port: int) -> None:
 def run_worker() -> None:
     """Run the Celery worker with its scheduler."""
     celery = get_celery(create_checked_app())
-    with tempfile.TemporaryDirectory() as schedule_directory:
-        schedule_option = f"--schedule={schedule_directory}/schedule"
-        celery.worker_main(
-            ["--quiet", "worker", "--beat", schedule_option, "--concurrency=2", "--loglevel=INFO"]
-        )
+    # Beat's in-memory scheduler leaves no schedule file behind.
+    beat_options = ["--beat", "--scheduler=celery.beat:Scheduler"]
+    celery.worker_main(["--quiet", "worker", *beat_options, "--concurrency=2", "--loglevel=WARNING"])
 
 
 if __name__ == "__main__":

@@ -13,12 +13,13 @@ export interface Scenario {
   runSteps(device: BrowserDevice): Promise<void>;
 }
 
-/** A scenario that starts from the sample ledger and taps each of `controlNames` in turn. */
-export function buildTapScenario(name: string, controlNames: (string | RegExp)[]): Scenario {
+/** A scenario that starts from the sample ledger, runs the set-up if there is one, and taps each of `controlNames`. */
+export function buildTapScenario(name: string, controlNames: (string | RegExp)[], setUpName?: string): Scenario {
   return {
     name,
     startState: 'sampleLedger',
-    async runSteps({ tap }) {
+    async runSteps({ runSetUp, tap }) {
+      if (setUpName) await runSetUp(setUpName);
       for (const controlName of controlNames) await tap(controlName);
     },
   };

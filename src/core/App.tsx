@@ -5,7 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { SheetProvider } from '../components';
+import { SheetProvider, ToastProvider } from '../components';
 import { type NativeViews, NativeViewsContext } from '../hooks/useNativeViews';
 import { ServicesContext } from '../hooks/useServices';
 import { RecoveryScreen } from '../screens/recovery/RecoveryScreen';
@@ -51,18 +51,20 @@ export function App({ adapters, views, children }: AppProps): ReactElement | nul
                 preferences={state.preferences}
                 today={toLocalDate(adapters.clock.getNow())}
               >
-                <SheetProvider>
-                  {state.status === 'repairing' ? (
-                    <RepairScreen progress={state.progress} />
-                  ) : (
-                    <RecoveryScreen
-                      error={state.error}
-                      onRetry={relaunch}
-                      onRecoverLedger={() => recoverLedger(adapters).then(relaunch)}
-                      onRebuildIndex={() => adapters.databaseDriver.deleteDatabase().then(relaunch)}
-                    />
-                  )}
-                </SheetProvider>
+                <ToastProvider>
+                  <SheetProvider>
+                    {state.status === 'repairing' ? (
+                      <RepairScreen progress={state.progress} />
+                    ) : (
+                      <RecoveryScreen
+                        error={state.error}
+                        onRetry={relaunch}
+                        onRecoverLedger={() => recoverLedger(adapters).then(relaunch)}
+                        onRebuildIndex={() => adapters.databaseDriver.deleteDatabase().then(relaunch)}
+                      />
+                    )}
+                  </SheetProvider>
+                </ToastProvider>
               </DisplayProviders>
             )}
           </NativeViewsContext>

@@ -1,7 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
-import { ToastProvider } from '../components';
 import type { PlatformAdapters } from '../domain/platform/adapters';
 import type { DeviceLocale } from '../domain/platform/device';
 import { subscribeToForeground } from '../domain/platform/events';
@@ -36,13 +35,13 @@ function ThemedStatusBar(): ReactElement {
   return <StatusBar style={useTheme().colorScheme === 'dark' ? 'light' : 'dark'} />;
 }
 
-/** Theme, language and toasts. None needs the ledger, so the recovery screen has them too. */
+/** Theme and language. Neither needs the ledger, so the recovery screen has them too. */
 export function DisplayProviders({ device, preferences, today, children }: DisplayProvidersProps): ReactElement {
   return (
     <ThemeProvider appearance={preferences.appearance}>
       <ThemedStatusBar />
       <LocalizationProvider preferences={preferences} deviceLocale={useDeviceLocale(device)} today={today}>
-        <ToastProvider>{children}</ToastProvider>
+        {children}
       </LocalizationProvider>
     </ThemeProvider>
   );

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 
-import { SheetProvider } from '../components';
+import { SheetProvider, ToastProvider } from '../components';
 import { usePreferences } from '../hooks/usePreferences';
 import { useServices } from '../hooks/useServices';
 import { useToday } from '../hooks/useToday';
@@ -18,10 +18,12 @@ export function RunningApp({ children }: { children?: ReactNode }): ReactElement
     <DisplayProviders device={services} preferences={usePreferences()} today={useToday()}>
       <ErrorBoundary>
         <LockGate>
-          <SheetProvider>
-            <AppNavigator />
-            {children}
-          </SheetProvider>
+          <ToastProvider>
+            <SheetProvider>
+              <AppNavigator />
+              {children}
+            </SheetProvider>
+          </ToastProvider>
         </LockGate>
       </ErrorBoundary>
     </DisplayProviders>

@@ -1,5 +1,4 @@
 import type { AccountErrorReason } from './accounts/errorReasons';
-import type { ActivityErrorReason } from './activity/errorReasons';
 import type { BackupErrorReason } from './backup/errorReasons';
 import type { BillErrorReason } from './bills/errorReasons';
 import type { BudgetErrorReason } from './budgets/errorReasons';
@@ -16,7 +15,6 @@ import type { TransactionErrorReason } from './transactions/errorReasons';
 /** `<feature>.<reason>`. The user's text for it is the translation `<feature>.errors.<reason>`. */
 export type ErrorCode =
   | `accounts.${AccountErrorReason}`
-  | `activity.${ActivityErrorReason}`
   | `backup.${BackupErrorReason}`
   | `bills.${BillErrorReason}`
   | `budgets.${BudgetErrorReason}`

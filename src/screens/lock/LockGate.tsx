@@ -1,5 +1,28 @@
-import type { ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-export function LockGate({ children }: { children: ReactNode }): ReactNode {
-  return children;
+import { useAppLock } from '../../hooks/useAppLock';
+import { LockScreen } from './LockScreen';
+
+/** Mounts `children` at the first unlock. A later lock takes them off the screen but keeps a half-filled form. */
+export function LockGate({ children }: { children: ReactNode }): ReactElement {
+  const lock = useAppLock();
+  const [hasUnlocked, setHasUnlocked] = useState(!lock.isLocked);
+  if (!hasUnlocked && !lock.isLocked) setHasUnlocked(true);
+
+  return (
+    <>
+      {hasUnlocked && <View style={lock.isLocked ? styles.hidden : styles.content}>{children}</View>}
+      {lock.isCovered && (
+        <View style={StyleSheet.absoluteFill}>
+          <LockScreen lock={lock} />
+        </View>
+      )}
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  hidden: { display: 'none' },
+});

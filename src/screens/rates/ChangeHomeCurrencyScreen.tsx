@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ErrorState, Header, ProgressView, Screen } from '../../components';
 import { changeHomeCurrency, previewHomeCurrency } from '../../domain/rates/changeHomeCurrency';
 import { useAction } from '../../hooks/useAction';
-import { useAsyncQuery } from '../../hooks/useAsyncQuery';
+import { useAsyncValue } from '../../hooks/useAsyncValue';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/routeParams';
@@ -15,7 +15,7 @@ export function ChangeHomeCurrencyScreen({ navigation, route }: ScreenProps<'Cha
   const { t } = useTranslation();
   const services = useServices();
   const showToast = useToast();
-  const { result: preview, error, retry } = useAsyncQuery(previewHomeCurrency, currency);
+  const { value: preview, error, reloadValue } = useAsyncValue(() => previewHomeCurrency(services, currency), currency);
   const [fraction, setFraction] = useState(0);
 
   const change = useAction(async () => {
@@ -28,7 +28,7 @@ export function ChangeHomeCurrencyScreen({ navigation, route }: ScreenProps<'Cha
 
   function renderContent(): ReactElement {
     if (change.isRunning) return <ProgressView title={t('rates.home.converting', { currency })} fraction={fraction} />;
-    if (error) return <ErrorState error={error} title={t('rates.home.failed')} onRetry={retry} />;
+    if (error) return <ErrorState error={error} title={t('rates.home.failed')} onRetry={reloadValue} />;
     return preview ? (
       <HomeCurrencyPreviewCards currency={currency} preview={preview} />
     ) : (

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Header, RowCard, Screen, SectionHeader } from '../../components';
+import { Header, ListRow, RowCard, Screen, SectionHeader } from '../../components';
+import type { ScreenProps } from '../../navigation/routeParams';
+import { HUES } from '../../theme';
 import { ExportSettingsRow } from '../backup/ExportSettingsRow';
 import { RestoreSettingsRow } from '../backup/RestoreSettingsRow';
 import { RemindersSettingsRow } from '../bills/RemindersSettingsRow';
@@ -12,8 +14,10 @@ import { PlanPanel } from '../plan/PlanPanel';
 import { HomeCurrencySettingsRow } from '../rates/HomeCurrencySettingsRow';
 import { ImportSettingsRow } from '../statements/ImportSettingsRow';
 import { SyncSettingsCard } from '../sync/SyncSettingsCard';
+import { DisplaySettingsCard } from './DisplaySettingsCard';
+import { PrivacySettingsCard } from './PrivacySettingsCard';
 
-export function SettingsScreen(): ReactElement {
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen header={<Header title={t('settings.title')} />}>
@@ -35,6 +39,32 @@ export function SettingsScreen(): ReactElement {
         <ImportSettingsRow />
         <ExportSettingsRow />
         <RestoreSettingsRow />
+        <ListRow
+          tile={{ icon: 'time', color: HUES.yellow }}
+          title={t('activity.title')}
+          subtitle={t('activity.description')}
+          hasChevron
+          onPress={() => navigation.navigate('Activity')}
+        />
+      </RowCard>
+      <SectionHeader title={t('settings.sections.privacy')} />
+      <PrivacySettingsCard />
+      <SectionHeader title={t('settings.sections.display')} />
+      <DisplaySettingsCard />
+      <SectionHeader title={t('common.appName')} />
+      <RowCard>
+        <ListRow
+          tile={{ icon: 'help-buoy', color: HUES.pink }}
+          title={t('help.title')}
+          hasChevron
+          onPress={() => navigation.navigate('Help')}
+        />
+        <ListRow
+          tile={{ icon: 'information-circle', color: HUES.grey }}
+          title={t('help.about.title')}
+          hasChevron
+          onPress={() => navigation.navigate('About')}
+        />
       </RowCard>
     </Screen>
   );
