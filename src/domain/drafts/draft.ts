@@ -13,6 +13,8 @@ export interface ParsedFields {
   isRefund?: boolean;
 }
 
+export type ReaderName = 'hosted' | 'agent';
+
 /** A transaction that the user has not confirmed. It stays on the device and is never committed. */
 export interface Draft {
   id: string;
@@ -26,6 +28,8 @@ export interface Draft {
   edits: Partial<TransactionFormValues>;
   status: 'queued' | 'reading' | 'ready' | 'failed';
   error?: { code: ErrorCode; details: ErrorDetails };
+  /** The reader that the user chose for this draft in place of the active one. */
+  reader?: ReaderName;
   bill?: BillOccurrence;
   /** The local date of capture, to which words such as "yesterday" refer. */
   captureDate: string;

@@ -32,8 +32,8 @@ export function getDraftFormValues(
 }
 
 /** Lists the fields that the reader did not find and the user has not set. No reader gives a category. */
-export function listMissingFields({ input, parsed, edits }: Draft): (keyof TransactionFormValues)[] {
-  if (input === 'manual') return [];
+export function listMissingFields({ input, parsed, edits, status }: Draft): (keyof TransactionFormValues)[] {
+  if (input === 'manual' || status === 'reading') return [];
   const unreadFields = (['amount', 'currency', 'payee', 'date'] as const).filter((name) => !parsed[name]);
   return [...unreadFields, 'categoryId' as const].filter((name) => !(name in edits));
 }

@@ -1,6 +1,7 @@
 import { DAY_IN_MS, toLocalDate } from '../dates/calendar';
 import type { Services } from '../services';
 import type { Draft } from './draft';
+import { listMediaPaths } from './draftMedia';
 
 export const EXPIRY_DAY_COUNT = 30;
 /** The drafts list shows the time left from this many days before expiry. */
@@ -26,13 +27,24 @@ export function buildDraft(
   };
 }
 
-/** Adds `edits` to the stored draft. A manual entry is first stored here, so an untouched form leaves no draft. */
-export function saveDraftEdits(
+/**
+ * Applies the user's change to the latest version of `draft`. A manual entry is first stored here, so an untouched
+ * form leaves no draft. Any other draft that is not stored was filed or discarded, and stays deleted.
+ */
+export function editDraft(
   { clock, drafts }: Pick<Services, 'clock' | 'drafts'>,
+  draft: Draft,
+  getChanges: (current: Draft) => Partial<Draft>,
+): void {
+  const current = drafts.findDraft(draft.id) ?? (draft.input === 'manual' ? draft : undefined);
+  if (current) drafts.putDraft({ ...current, ...getChanges(current), updatedAt: clock.getNow().toISOString() });
+}
+
+export function saveDraftEdits(
+  services: Pick<Services, 'clock' | 'drafts'>,
   { draft, edits }: { draft: Draft; edits: Draft['edits'] },
 ): void {
-  const current = drafts.findDraft(draft.id) ?? draft;
-  drafts.putDraft({ ...current, edits: { ...current.edits, ...edits }, updatedAt: clock.getNow().toISOString() });
+  editDraft(services, draft, (current) => ({ edits: { ...current.edits, ...edits } }));
 }
 
 /** Deletes the draft with its media. */
@@ -41,8 +53,9 @@ export async function discardDraft(
   id: string,
 ): Promise<void> {
   const draft = drafts.findDraft(id);
-  for (const path of [draft?.imagePath, draft?.audioPath]) if (path) await fileSystem.deletePath(path);
+  if (!draft) return;
   drafts.removeDraft(id);
+  for (const path of listMediaPaths(draft)) await fileSystem.deletePath(path);
 }
 
 /** A started day counts as one; zero or less means expired. */
