@@ -12,7 +12,7 @@ import { useDisclosure } from '../../hooks/useDisclosure';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routeParams';
-import { DraftReceiptCard } from '../receipts/DraftReceiptCard';
+import { ReceiptCard } from '../receipts/ReceiptCard';
 import { TransactionFormFields } from '../transactions/form/TransactionFormFields';
 import { DraftStatusBanner } from './DraftStatusBanner';
 
@@ -60,7 +60,7 @@ export function DraftReviewScreen({ navigation, route }: ScreenProps<'DraftRevie
         missingFields={listMissingFields(draft)}
         isAmountFocused={isNewEntry}
       />
-      <DraftReceiptCard draft={draft} />
+      <ReceiptCard owner={{ draft }} />
       <ConfirmSheet
         {...discardSheet.sheetProps}
         title={t('transactions.discard.title')}
