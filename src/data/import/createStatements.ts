@@ -6,7 +6,6 @@ import type { StatementProfile, Statements } from '../../domain/statements/servi
 import type { Database } from '../database/database';
 import { accountEntries, recordFiles, transactions } from '../database/schema/ledgerIndex';
 import { prepareLazily } from '../database/statements';
-import { readStatementSource } from './parseStatement';
 
 const PROFILES_KEY = 'statementProfiles';
 const PAGE_SIZE = 1_000;
@@ -14,6 +13,12 @@ const BYTE_ORDER_MARK = '\uFEFF';
 const ROW_ID = sql<number>`rowid`;
 const IMPORT_ID = sql<string | null>`case when ${recordFiles.kind} = 'transaction' and ${recordFiles.problem} is null
   then json_extract(ltrim(${recordFiles.content}, ${BYTE_ORDER_MARK}), '$.importId') end`;
+
+/** The parsers bring large encoding tables, which start-up should not evaluate. */
+function loadParsers(): typeof import('./parseStatement') {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro evaluates an inline require on first use.
+  return require('./parseStatement');
+}
 
 export function createStatements(database: Database, keyValueStore: KeyValueStore): Statements {
   const getEntryStatement = prepareLazily(() =>
@@ -52,7 +57,7 @@ export function createStatements(database: Database, keyValueStore: KeyValueStor
   }
 
   return {
-    readSource: readStatementSource,
+    readSource: (bytes) => loadParsers().readStatementSource(bytes),
     listEntries: (range) => getEntryStatement().all({ ...range }),
     async listImportIds() {
       const importIds = new Map<string, string>();
