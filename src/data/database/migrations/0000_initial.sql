@@ -10,6 +10,10 @@ CREATE TABLE `conflicts` (
 	PRIMARY KEY(`kind`, `record_id`)
 );
 --> statement-breakpoint
+CREATE TABLE `dismissed_observations` (
+	`id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `drafts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`content` text NOT NULL
