@@ -6,7 +6,7 @@ import type { Unsubscribe } from '../../domain/observable';
 import type { PermissionStatus } from '../../domain/platform/device';
 import { combineSubscriptions, subscribeToForeground } from '../../domain/platform/events';
 import type { Reminder } from '../../domain/platform/notifications';
-import { runInBackground } from '../../domain/scheduling';
+import { coalesceRuns, runInBackground } from '../../domain/scheduling';
 import type { Services } from '../../domain/services';
 import { createFormatter } from '../../localization/createFormatter';
 import { createI18n } from '../../localization/createI18n';
@@ -75,7 +75,6 @@ function buildSchedule(services: Services): Schedule {
 
 /** Returns a function that rebuilds the schedule. Calls run in turn, and an unchanged schedule is not sent again. */
 function createRescheduler(services: Services): () => void {
-  let queue = Promise.resolve();
   let appliedScheduleKey: string | undefined;
 
   async function applySchedule(): Promise<void> {
@@ -89,10 +88,7 @@ function createRescheduler(services: Services): () => void {
     appliedScheduleKey = scheduleKey;
   }
 
-  return () => {
-    queue = queue.then(applySchedule, applySchedule);
-    runInBackground(queue);
-  };
+  return coalesceRuns(applySchedule);
 }
 
 /** Runs outside React, so that it also schedules, and notes a tapped reminder, while the app is locked. */
