@@ -12,11 +12,17 @@ export interface CategorySpending extends Spending {
   categoryId: string;
 }
 
+/** Both months are inclusive. */
+export interface SpendingRange {
+  categoryId: string;
+  startMonth: string;
+  endMonth: string;
+}
+
 export interface BudgetQueries {
   listPeriods(): readonly BudgetPeriod[];
   listSpending(month: string): CategorySpending[];
-  /** Both months are inclusive. */
-  sumSpending(range: { categoryId: string; startMonth: string; endMonth: string }): Spending;
+  sumSpending(range: SpendingRange): Spending;
 }
 
 export interface BudgetServices extends ReminderServices {

@@ -79,6 +79,12 @@ describe('with a ledger', () => {
       });
     });
 
+    it('does not list income that awaits a rate', async () => {
+      await fileTransaction(services, { amount: '900.00', currency: 'EUR' });
+
+      expect(getBudgetMonth(services, '2027-01').unbudgeted).toEqual([]);
+    });
+
     it('counts the transactions that await a rate', async () => {
       await fileGroceries('-20.00', { currency: 'EUR' });
 
