@@ -30,11 +30,10 @@ function useBudgetTexts({ balance, pendingCount, spentMinor }: BudgetLine): Budg
   const formatLimit = (minorUnits: number): string =>
     formatMoney(minorUnits, homeCurrency, { dropsZeroFraction: true });
   const formatMagnitude = (minorUnits: number): string => formatMoney(minorUnits, homeCurrency, { sign: 'never' });
-  const spent = formatMoney(spentMinor, homeCurrency);
+  const spent = formatMagnitude(spentMinor);
+  const netSpending = t(spentMinor < 0 ? 'budgets.line.refunded' : 'budgets.line.spent', { amount: spent });
   const notes: string[] = pendingCount > 0 ? [t('ledger.awaitingRate', { count: pendingCount })] : [];
-  if (!balance) {
-    return { spending: t('budgets.line.spent', { amount: spent }), state: t('budgets.line.awaitingRate'), notes };
-  }
+  if (!balance) return { spending: netSpending, state: t('budgets.line.awaitingRate'), notes };
 
   const { availableMinor, limitMinor, remainingMinor, rolloverMinor, state } = balance;
   if (rolloverMinor !== 0) {
@@ -42,7 +41,10 @@ function useBudgetTexts({ balance, pendingCount, spentMinor }: BudgetLine): Budg
     notes.unshift(t(rolloverMinor > 0 ? 'budgets.line.rolledOver' : 'budgets.line.overspentEarlier', amounts));
   }
   return {
-    spending: t('budgets.line.spentOf', { spent, limit: formatLimit(availableMinor) }),
+    spending:
+      spentMinor >= 0 && availableMinor > 0
+        ? t('budgets.line.spentOf', { spent, limit: formatLimit(availableMinor) })
+        : netSpending,
     remainder: t(remainingMinor < 0 ? 'budgets.line.over' : 'budgets.line.left', {
       amount: formatMagnitude(remainingMinor),
     }),

@@ -48,6 +48,7 @@ export function MonthStartSettingsRow(): ReactElement {
         {...sheetProps}
         title={t('budgets.monthStart.title')}
         options={options}
+        isSearchable={false}
         value={monthStartDay}
         onSelect={save.run}
       />
