@@ -1,6 +1,8 @@
 import { drizzle } from 'drizzle-orm/sql-js';
 import { Asset } from 'expo-asset';
-import initSqlJs, { type Database as Connection } from 'sql.js';
+import type { Database as Connection } from 'sql.js';
+// A phone's dev bundle resolves this import too, and the package's main entry requires node:fs there.
+import initSqlJs from 'sql.js/dist/sql-wasm-browser.js';
 import sqliteWasm from 'sql.js/dist/sql-wasm-browser.wasm';
 
 import type { DatabaseDriver } from '../../../src/data/database/database';
