@@ -8,7 +8,7 @@ import { html, type Markup } from './html';
 import { STYLE_SHEET } from './styleSheet';
 import { renderBreakdown, renderBudgets, type RenderContext, renderTransactions } from './tables';
 
-const CHART = { width: 520, plotHeight: 84, labelHeight: 16, barWidth: 24, barGap: 3 };
+const CHART = { width: 520, height: 116, plotHeight: 76, lineHeight: 12, barWidth: 24, barGap: 3 };
 
 function renderSummary({ t, formatter, labels, formatAmount }: RenderContext, report: PeriodReport): Markup {
   const savingsRate = computeSavingsRate(report);
@@ -38,8 +38,8 @@ function renderComparison(
     ${current.spentMinor !== spentMinor && html`<p>${t('reports.comparison.futureDated')}</p>`}`;
 }
 
-function renderChart({ t, labels }: RenderContext, { period, series }: PeriodReport): Markup {
-  const { width, plotHeight, labelHeight, barWidth, barGap } = CHART;
+function renderChart({ t, labels, formatAmount }: RenderContext, { period, series }: PeriodReport): Markup {
+  const { width, plotHeight, lineHeight, barWidth, barGap } = CHART;
   const { getBarExtent } = layOutBars(
     series.flatMap(({ incomeMinor, spentMinor }) => [incomeMinor, spentMinor]),
     plotHeight,
@@ -59,8 +59,14 @@ function renderChart({ t, labels }: RenderContext, { period, series }: PeriodRep
         fill="${COLORS.light[color]}"
       />`;
     });
-    return html`<g opacity="${totals.period.startMonth === period.startMonth ? 1 : 0.3}">${bars}</g>
-      <text x="${centerX}" y="${plotHeight + labelHeight - 3}">${labels.getAxisLabel(totals.period)}</text>`;
+    const values = CASH_FLOW_SERIES.map(({ field, color }, index) => {
+      const y = plotHeight + (index + 2) * lineHeight;
+      return html`<text x="${centerX}" y="${y}" style="fill: ${COLORS.light[color]}"
+        >${formatAmount(totals[field])}</text
+      >`;
+    });
+    return html`${values}<g opacity="${totals.period.startMonth === period.startMonth ? 1 : 0.3}">${bars}</g>
+      <text x="${centerX}" y="${plotHeight + lineHeight}">${labels.getAxisLabel(totals.period)}</text>`;
   }
 
   const legend = CASH_FLOW_SERIES.map(
@@ -68,7 +74,7 @@ function renderChart({ t, labels }: RenderContext, { period, series }: PeriodRep
       html`<span class="swatch" style="background: ${COLORS.light[color]}"></span>${t(labelKey)}`,
   );
   return html`<h2>${t('reports.tabs.cashFlow')}<span class="legend">${legend}</span></h2>
-    <svg viewBox="0 0 ${width} ${plotHeight + labelHeight}">${series.map(renderColumn)}</svg>`;
+    <svg viewBox="0 0 ${width} ${CHART.height}">${series.map(renderColumn)}</svg>`;
 }
 
 /** Returns a page that runs no script and loads nothing. */

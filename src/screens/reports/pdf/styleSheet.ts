@@ -33,7 +33,7 @@ export const STYLE_SHEET: Markup = {
     .bar { width: 30%; }
     .date { width: 1%; white-space: nowrap; }
     .figure { text-align: right; white-space: nowrap; }
-    .figure:last-child { font-weight: 700; }
+    .figure:last-child { width: 16%; font-weight: 700; }
     footer { margin-top: 16pt; color: ${secondaryText}; font-size: 8pt; }
   </style>`,
 };

@@ -89,7 +89,10 @@ export function renderBudgets({ t, lookups, formatAmount }: RenderContext, lines
       name,
       fraction: spentFraction,
       fill: BUDGET_FILLS[state],
-      detail: t('budgets.line.spentOf', { spent, limit: formatAmount(availableMinor) }),
+      detail:
+        availableMinor > 0
+          ? t('budgets.line.spentOf', { spent, limit: formatAmount(availableMinor) })
+          : t('budgets.line.spent', { amount: spent }),
       value: t(state === 'over' ? 'budgets.line.over' : 'budgets.line.left', {
         amount: formatAmount(Math.abs(remainingMinor)),
       }),
