@@ -54,3 +54,13 @@ it('opens the bill after the app lock, when the tap arrives just before the app 
   expect(await screen.findByRole('button', { name: 'Mark paid' })).toBeOnTheScreen();
   expect(adapters.deviceLock.getState().promptCount).toBe(2);
 });
+
+it('opens the bill after the app lock, when the tap launches the app', async () => {
+  const { adapters, services } = await prepareDevice();
+  await services.preferences.updateState({ isLockEnabled: true });
+  adapters.notifications.openReminder(BILL.id);
+
+  await renderApp(adapters);
+
+  expect(await screen.findByRole('button', { name: 'Mark paid' })).toBeOnTheScreen();
+});

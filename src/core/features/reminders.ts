@@ -45,7 +45,6 @@ export function createReminderServices({ services: { permissions, preferences } 
       subscribe,
       refreshPermission,
       requestPermission,
-      setOpenedBillId: (openedBillId) => setState({ openedBillId }),
     },
   };
 }
@@ -91,7 +90,7 @@ function createRescheduler(services: Services): () => void {
   return coalesceRuns(applySchedule);
 }
 
-/** Runs outside React, so that it also schedules, and notes a tapped reminder, while the app is locked. */
+/** Runs outside React, so that it also schedules while the app is locked. */
 export function startReminders(services: Services): Unsubscribe {
   const { ledger, lifecycle, notifications, preferences, reminders } = services;
   const rescheduleReminders = createRescheduler(services);
@@ -118,6 +117,5 @@ export function startReminders(services: Services): Unsubscribe {
     reminders.subscribe(({ permission }, previous) => {
       if (permission !== previous.permission) rescheduleReminders();
     }),
-    notifications.subscribeToOpenedReminders(reminders.setOpenedBillId),
   ]);
 }
