@@ -57,15 +57,19 @@ export function EditBillScreen({ navigation, route }: ScreenProps<'EditBill'>): 
       {original && <RecordConflictBanner kind="bill" id={original.id} />}
       <BillFormFields control={form.control} isAmountFocused={initialValues.amount === ''} />
       {original && (
-        <RowCard>
-          <RecordHistoryRow kind="bill" id={original.id} />
-          <DeleteRecordRow
-            label={t('bills.delete.action')}
-            confirmTitle={t('bills.delete.title')}
-            confirmMessage={t('bills.delete.message')}
-            onConfirm={() => confirmDeletion(original.id)}
-          />
-        </RowCard>
+        <>
+          <RowCard>
+            <RecordHistoryRow kind="bill" id={original.id} />
+          </RowCard>
+          <RowCard>
+            <DeleteRecordRow
+              label={t('bills.delete.action')}
+              confirmTitle={t('bills.delete.title')}
+              confirmMessage={t('bills.delete.message')}
+              onConfirm={() => confirmDeletion(original.id)}
+            />
+          </RowCard>
+        </>
       )}
       <LeaveConfirmationSheet confirmation={leave} />
     </Screen>

@@ -57,14 +57,16 @@ export function EditBudgetScreen({ navigation, route }: ScreenProps<'EditBudget'
       {original && (
         <RowCard>
           <RecordHistoryRow kind="budget" id={original.id} />
-          {deletionMonth !== undefined && (
-            <DeleteRecordRow
-              label={t('budgets.delete.action')}
-              confirmTitle={t('budgets.delete.title')}
-              confirmMessage={t('budgets.delete.message', { month: formatMonth(deletionMonth, monthStartDay) })}
-              onConfirm={() => confirmDeletion(deletionMonth)}
-            />
-          )}
+        </RowCard>
+      )}
+      {original && deletionMonth !== undefined && (
+        <RowCard>
+          <DeleteRecordRow
+            label={t('budgets.delete.action')}
+            confirmTitle={t('budgets.delete.title')}
+            confirmMessage={t('budgets.delete.message', { month: formatMonth(deletionMonth, monthStartDay) })}
+            onConfirm={() => confirmDeletion(deletionMonth)}
+          />
         </RowCard>
       )}
       <LeaveConfirmationSheet confirmation={leave} />

@@ -55,16 +55,20 @@ function CategoryActions({ category, onDone }: { category: Category; onDone(): v
   });
 
   return (
-    <RowCard>
-      <MergeCategoryRow category={category} onDone={onDone} />
-      <ListRow
-        tile={{ icon: 'archive', color: HUES.yellow }}
-        title={t(`categories.${action}.title`)}
-        subtitle={t(`categories.${action}.hint`)}
-        onPress={toggleArchived.run}
-      />
-      <RecordHistoryRow kind="category" id={id} />
-    </RowCard>
+    <>
+      <RowCard>
+        <MergeCategoryRow category={category} onDone={onDone} />
+        <ListRow
+          tile={{ icon: 'archive', color: HUES.yellow }}
+          title={t(`categories.${action}.title`)}
+          subtitle={t(`categories.${action}.hint`)}
+          onPress={toggleArchived.run}
+        />
+      </RowCard>
+      <RowCard>
+        <RecordHistoryRow kind="category" id={id} />
+      </RowCard>
+    </>
   );
 }
 
