@@ -92,7 +92,7 @@ function createRescheduler(services: Services): () => void {
 
 /** Runs outside React, so that it also schedules while the app is locked. */
 export function startReminders(services: Services): Unsubscribe {
-  const { ledger, lifecycle, notifications, preferences, reminders } = services;
+  const { ledger, lifecycle, preferences, reminders } = services;
   const rescheduleReminders = createRescheduler(services);
   let lastBills = ledger.listRecords('bill');
 
