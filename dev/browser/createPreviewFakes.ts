@@ -18,7 +18,10 @@ function persistState<State>(key: string, observable: Observable<State>, restore
 }
 
 /** As on a phone, the network state and the permissions outlast a restart of the app. */
-export function createPreviewFakes(deviceName: string, now: Date | undefined): PreviewFakes {
+export function createPreviewFakes(
+  deviceName: string,
+  now: Date | undefined,
+): Omit<PreviewFakes, 'push' | 'storeClient'> {
   const network = createFakeNetwork(true);
   persistState(buildItemKey(deviceName, 'fakes.network'), network, ({ isOnline }) => network.setOnline(isOnline));
 

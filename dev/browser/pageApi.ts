@@ -5,7 +5,9 @@ import type { FakeLifecycle } from '../fakes/createFakeLifecycle';
 import type { FakeNetwork } from '../fakes/createFakeNetwork';
 import type { FakeNotifications } from '../fakes/createFakeNotifications';
 import type { FakePermissions } from '../fakes/createFakePermissions';
+import type { FakePush } from '../fakes/createFakePush';
 import type { FakeRecorder } from '../fakes/createFakeRecorder';
+import type { FakeStoreClient } from '../fakes/createFakeStoreClient';
 import type { BrowserCamera } from './createBrowserCamera';
 
 export interface PreviewFakes {
@@ -16,7 +18,9 @@ export interface PreviewFakes {
   network: FakeNetwork;
   notifications: FakeNotifications;
   permissions: FakePermissions;
+  push: FakePush;
   recorder: FakeRecorder;
+  storeClient: FakeStoreClient;
 }
 
 /** The first parameter of each function that a file in dev/setUps/ exports. */

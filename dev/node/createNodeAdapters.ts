@@ -10,6 +10,7 @@ import { createFakeLifecycle, type FakeLifecycle } from '../fakes/createFakeLife
 import { createFakeNetwork, type FakeNetwork } from '../fakes/createFakeNetwork';
 import { createFakeNotifications, type FakeNotifications } from '../fakes/createFakeNotifications';
 import { createFakePermissions, type FakePermissions } from '../fakes/createFakePermissions';
+import { createFakePlanAdapters, type FakePlanAdapters } from '../fakes/createFakePlanAdapters';
 import { createFakeRecorder, type FakeRecorder } from '../fakes/createFakeRecorder';
 import { createFakeSystem, type FakeSystem, type FakeSystemOptions } from '../fakes/createFakeSystem';
 import { createNodeDatabaseDriver } from './createNodeDatabaseDriver';
@@ -39,8 +40,10 @@ export interface NodeAdapters extends Adapters {
   network: FakeNetwork;
   notifications: FakeNotifications;
   permissions: FakePermissions;
+  push: FakePlanAdapters['push'];
   recorder: FakeRecorder;
   secureStore: FakeKeyValueStore;
+  storeClient: FakePlanAdapters['storeClient'];
   system: FakeSystem;
 }
 
@@ -55,7 +58,7 @@ export function createNodeAdapters(directory: string, options: NodeAdapterOption
   const databasePath = join(directory, 'counterfoil.db');
   const fileSystem = createNodeFileSystem(directory);
 
-  return {
+  const adapters = {
     directory,
     databasePath,
     clock: createFakeClock(now),
@@ -75,4 +78,5 @@ export function createNodeAdapters(directory: string, options: NodeAdapterOption
     secureStore: createFakeKeyValueStore(),
     system: createFakeSystem(options),
   };
+  return { ...adapters, ...createFakePlanAdapters(adapters) };
 }

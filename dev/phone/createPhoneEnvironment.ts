@@ -7,6 +7,7 @@ import { deviceViews } from '../../src/data/platform/deviceViews';
 import { readAppIdentity } from '../../src/data/platform/readAppConfiguration';
 import { buildDevAddresses } from '../devAddresses';
 import type { DevEnvironment } from '../devEnvironment';
+import { createFakePlanAdapters } from '../fakes/createFakePlanAdapters';
 import { createClearableStore } from './createClearableStore';
 
 /** Expo Go has `hostUri`. In a development build, Expo sets `location` to the address that served the bundle. */
@@ -18,11 +19,12 @@ function getMetroHostname(): string {
 export function createPhoneEnvironment(): DevEnvironment {
   const deviceAdapters = createDeviceAdapters({ ...readAppIdentity(), ...buildDevAddresses(getMetroHostname()) });
   const secureStore = createClearableStore(deviceAdapters.secureStore);
+  const planAdapters = createFakePlanAdapters({ ...deviceAdapters, secureStore });
 
   return {
-    adapters: { ...deviceAdapters, secureStore },
+    adapters: { ...deviceAdapters, ...planAdapters, secureStore },
     views: deviceViews,
-    fakes: {},
+    fakes: planAdapters,
     isMenuEnabled: true,
     async resetInstall() {
       await deviceAdapters.databaseDriver.deleteDatabase();

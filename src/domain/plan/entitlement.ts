@@ -50,10 +50,15 @@ export function isHostedReadingAllowed({ plan, status }: Entitlement): boolean {
   return plan !== 'free' && (status === 'active' || status === 'grace');
 }
 
+export function getPeriodEnd({ graceUntil, expiresAt }: Entitlement): Date | undefined {
+  const instant = graceUntil ?? expiresAt;
+  return instant ? new Date(instant) : undefined;
+}
+
 /** Returns whether `entitlement` allows hosted reading for a period that ended before `now`. */
 export function isPastPeriodEnd(entitlement: Entitlement, now: Date): boolean {
-  const periodEnd = entitlement.graceUntil ?? entitlement.expiresAt;
-  return isHostedReadingAllowed(entitlement) && periodEnd !== null && new Date(periodEnd) <= now;
+  const periodEnd = getPeriodEnd(entitlement);
+  return isHostedReadingAllowed(entitlement) && periodEnd !== undefined && periodEnd <= now;
 }
 
 /** Returns what a cached entitlement grants at `now` while the server cannot confirm it. */

@@ -1,1 +1,7 @@
-export type PlanErrorReason = never;
+export type PlanErrorReason =
+  | 'nothingToRestore'
+  | 'purchaseFailed'
+  | 'purchaseInvalid'
+  | 'serverUnreachable'
+  | 'storeNotConfigured'
+  | 'storeUnavailable';

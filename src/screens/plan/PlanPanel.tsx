@@ -1,5 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-export function PlanPanel(): ReactElement | null {
-  return null;
+import { PlanCard } from './PlanCard';
+import { PurchaseStatusBanner } from './PurchaseStatusBanner';
+
+export function PlanPanel(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <>
+      <PurchaseStatusBanner />
+      <PlanCard onOpen={() => navigation.navigate('Plan')} />
+    </>
+  );
 }

@@ -4,20 +4,20 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components';
 import { getPlanState } from '../../domain/plan/entitlement';
-import { useObservable } from '../../hooks/useObservable';
-import { useServices } from '../../hooks/useServices';
+import { useEntitlement } from './useEntitlement';
 
 /** Invites a user whose subscription no longer allows hosted reading to renew it. */
 export function RenewalBanner(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const planState = getPlanState(useObservable(useServices().entitlement));
+  const planState = getPlanState(useEntitlement());
   if (planState !== 'onHold' && planState !== 'paused' && planState !== 'expired') return null;
+  const label = t(planState === 'paused' ? 'plan.actions.resume' : 'plan.actions.renew');
   return (
     <Banner
       icon="sparkles"
-      message={t(`plan.renewalBanner.${planState}.message`)}
-      action={{ label: t(`plan.renewalBanner.${planState}.action`), onPress: () => navigation.navigate('Plan') }}
+      message={t(`plan.renewalBanner.${planState}`)}
+      action={{ label, onPress: () => navigation.navigate('Plan') }}
     />
   );
 }
