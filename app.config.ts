@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { type ModPlatform, withDangerousMod } from 'expo/config-plugins';
 
 import englishTexts from './assets/locales/en.json';
 
@@ -6,6 +7,12 @@ const APPLICATION_ID = 'app.counterfoil';
 const LANGUAGES = ['en', 'es', 'fr', 'de', 'pt'];
 const BRAND_COLOR = '#5C3A2A';
 const PAGE_COLORS = { light: '#F6F5F1', dark: '#15110F' };
+
+const URL_VARIABLES = {
+  server: 'COUNTERFOIL_SERVER_URL',
+  terms: 'COUNTERFOIL_TERMS_URL',
+  privacy: 'COUNTERFOIL_PRIVACY_URL',
+};
 
 // Libraries declare these, and the system pickers need none of them. DETECT_SCREEN_CAPTURE must stay:
 // expo-screen-capture registers a callback at launch, which throws without it on Android 14+.
@@ -87,14 +94,37 @@ export function createBaseConfig(assetsDirectory: string): ExpoConfig {
   };
 }
 
-function readServerUrl(): string {
-  const serverUrl = process.env.COUNTERFOIL_SERVER_URL ?? '';
-  if (!serverUrl.startsWith('https://') || !URL.canParse(serverUrl)) {
-    throw new Error(`COUNTERFOIL_SERVER_URL must be the server's HTTPS URL, got "${serverUrl}".`);
+/** Returns undefined if the variable is not set. */
+function readHttpsUrl(name: string): string | undefined {
+  // eslint-disable-next-line expo/no-dynamic-env-var -- This file runs in Node, and is not bundled.
+  const url = process.env[name];
+  if (url !== undefined && !(url.startsWith('https://') && URL.canParse(url))) {
+    throw new Error(`${name} must be an HTTPS URL, got "${url}".`);
   }
-  return serverUrl.replace(/\/+$/, '');
+  return url;
+}
+
+/** Stops `expo prebuild` if a URL is missing. A JavaScript export embeds no config, so it needs none. */
+function withRequiredUrls(config: ExpoConfig, platform: ModPlatform): ExpoConfig {
+  return withDangerousMod(config, [
+    platform,
+    (modConfig) => {
+      const missingNames = Object.values(URL_VARIABLES).filter((name) => !readHttpsUrl(name));
+      if (missingNames.length > 0) throw new Error(`A release build needs ${missingNames.join(', ')}.`);
+      return modConfig;
+    },
+  ]);
 }
 
 export default function createReleaseConfig(): ExpoConfig {
-  return { ...createBaseConfig('./assets'), extra: { serverUrl: readServerUrl() } };
+  const baseConfig = createBaseConfig('./assets');
+  const config: ExpoConfig = {
+    ...baseConfig,
+    android: { ...baseConfig.android, googleServicesFile: process.env.COUNTERFOIL_GOOGLE_SERVICES_FILE },
+    extra: {
+      serverUrl: readHttpsUrl(URL_VARIABLES.server)?.replace(/\/+$/, ''),
+      legalUrls: { terms: readHttpsUrl(URL_VARIABLES.terms), privacy: readHttpsUrl(URL_VARIABLES.privacy) },
+    },
+  };
+  return withRequiredUrls(withRequiredUrls(config, 'ios'), 'android');
 }

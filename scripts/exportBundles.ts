@@ -26,10 +26,11 @@ function checkBundle(platform: string): void {
 }
 
 runCommand(async () => {
-  // The config requires the URL, which only the native build embeds. No bundle contains it.
-  await runExpoExport(
-    [...PLATFORMS.flatMap((platform) => ['--platform', platform]), '--output-dir', OUTPUT_DIRECTORY, '--source-maps'],
-    { COUNTERFOIL_SERVER_URL: 'https://server.invalid' },
-  );
+  await runExpoExport([
+    ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
+    '--output-dir',
+    OUTPUT_DIRECTORY,
+    '--source-maps',
+  ]);
   PLATFORMS.forEach(checkBundle);
 });

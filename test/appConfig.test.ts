@@ -4,14 +4,33 @@ import createReleaseConfig from '../app.config';
 import englishTexts from '../assets/locales/en.json';
 import { EXPO_ENVIRONMENT } from '../dev/commands/subprocesses';
 
-it.each([undefined, '', 'https://', 'http://server.invalid'])(
-  'refuses to build with the server URL %p',
-  (serverUrl) => {
-    jest.replaceProperty(process, 'env', { ...process.env, COUNTERFOIL_SERVER_URL: serverUrl });
+it.each(['', 'https://', 'http://server.invalid'])('refuses to build with the server URL %p', (serverUrl) => {
+  jest.replaceProperty(process, 'env', { ...process.env, COUNTERFOIL_SERVER_URL: serverUrl });
 
-    expect(createReleaseConfig).toThrow('COUNTERFOIL_SERVER_URL');
-  },
-);
+  expect(createReleaseConfig).toThrow('COUNTERFOIL_SERVER_URL');
+});
+
+it.each(['ios', 'android'])('refuses to generate the %s project without the URLs', async (platform) => {
+  jest.replaceProperty(process, 'env', {});
+  const config = createReleaseConfig();
+
+  await expect(config.mods[platform].dangerous({ ...config, modRequest: {} })).rejects.toThrow(
+    'needs COUNTERFOIL_SERVER_URL, COUNTERFOIL_TERMS_URL, COUNTERFOIL_PRIVACY_URL',
+  );
+});
+
+it('takes the legal URLs and the Firebase file from their variables', () => {
+  jest.replaceProperty(process, 'env', {
+    COUNTERFOIL_TERMS_URL: 'https://site.invalid/terms',
+    COUNTERFOIL_PRIVACY_URL: 'https://site.invalid/privacy',
+    COUNTERFOIL_GOOGLE_SERVICES_FILE: './google-services.json',
+  });
+
+  expect(createReleaseConfig()).toMatchObject({
+    android: { googleServicesFile: './google-services.json' },
+    extra: { legalUrls: { terms: 'https://site.invalid/terms', privacy: 'https://site.invalid/privacy' } },
+  });
+});
 
 describe('the config after every plugin has run', () => {
   const config = JSON.parse(
