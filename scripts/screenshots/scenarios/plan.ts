@@ -25,6 +25,8 @@ function buildScenario(name: string, { state, behavior, controlNames = [], expec
   return {
     name: `plan-${name.replace('_', '-')}`,
     startState: 'emptyLedger',
+    // The store simulator dates a subscription by the real clock.
+    query: { now: new Date().toISOString() },
     async runSteps({ page, runSetUp, tap }) {
       if (state) await runSetUp('plan.setSubscriptionState', state);
       if (behavior) await runSetUp('plan.setStoreBehavior', behavior);
