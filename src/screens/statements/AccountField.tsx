@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, FieldRow, type PickerOption, PickerSheet } from '../../components';
-import { useDisclosure } from '../../hooks/useDisclosure';
 import { useServices } from '../../hooks/useServices';
 import { useAccountOptions } from '../accounts/accountOptions';
 
@@ -11,18 +10,21 @@ interface AccountFieldProps {
   label: string;
   /** Null means that the rows are left out. */
   accountId: string | null | undefined;
-  canExclude: boolean;
+  /** The only section cannot be left out, and its picker opens at once. */
+  isOnlySection: boolean;
   onChange(accountId: string | null): unknown;
 }
 
-export function AccountField({ label, accountId, canExclude, onChange }: AccountFieldProps): ReactElement {
+export function AccountField({ label, accountId, isOnlySection, onChange }: AccountFieldProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { ledger } = useServices();
-  const { openSheet, sheetProps } = useDisclosure();
+  const [isOpen, setIsOpen] = useState(isOnlySection && accountId === undefined);
   const options: PickerOption<string | null>[] = [
     ...useAccountOptions(),
-    ...(canExclude ? [{ value: null, label: t('statements.account.exclude'), tile: { icon: 'remove-circle' } }] : []),
+    ...(isOnlySection
+      ? []
+      : [{ value: null, label: t('statements.account.exclude'), tile: { icon: 'remove-circle' } }]),
   ];
 
   /** Opens the account editor, and on return selects the account that it saved. */
@@ -33,7 +35,7 @@ export function AccountField({ label, accountId, canExclude, onChange }: Account
       const newAccount = ledger.listRecords('account').find(({ id }) => !knownIds.includes(id));
       if (newAccount) onChange(newAccount.id);
     });
-    sheetProps.onClose();
+    setIsOpen(false);
     navigation.navigate('EditAccount');
   }
 
@@ -44,14 +46,15 @@ export function AccountField({ label, accountId, canExclude, onChange }: Account
         label={label}
         value={options.find(({ value }) => value === accountId)?.label}
         isMissing={accountId === undefined}
-        onPress={openSheet}
+        onPress={() => setIsOpen(true)}
       />
       <PickerSheet
-        {...sheetProps}
+        isOpen={isOpen}
         title={label}
         options={options}
         value={accountId}
         onSelect={onChange}
+        onClose={() => setIsOpen(false)}
         footer={<Button variant="tinted" icon="add" label={t('statements.account.add')} onPress={addAccount} />}
       />
     </>

@@ -2,7 +2,6 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Button,
   CardItem,
   EmptyState,
   Header,
@@ -29,6 +28,7 @@ import { ProgressScreen } from '../backup/ProgressScreen';
 import { useProgressAction } from '../backup/useProgressAction';
 import { AccountSummaryCards } from './AccountSummaryCards';
 import { FindingsCard } from './FindingsCard';
+import { ImportButton } from './ImportButton';
 import { PreviewRow } from './PreviewRow';
 import { QuestionCard } from './QuestionCard';
 import { ReadingOptionsCard } from './ReadingOptionsCard';
@@ -72,25 +72,6 @@ export function ImportReviewScreen(props: ImportReviewScreenProps): ReactElement
 
   function applyChoices(changes: ReadingChoices): Promise<void> {
     return update.run(() => changeChoices(services, reading, changes));
-  }
-
-  function renderFooter(): ReactElement {
-    const hasOpenQuestion = reading.statement.ambiguities.length > 0;
-    if (preview?.newRows.length === 0 && !hasOpenQuestion) {
-      return <Button variant="tinted" label={t('backup.chooseAnotherFile')} onPress={onDiscard} />;
-    }
-    const count = addedRows.length;
-    let label: string = count > 0 ? t('statements.confirm.import', { count }) : t('statements.confirm.matchesOnly');
-    if (hasOpenQuestion) label = t('statements.confirm.answer');
-    if (!preview) label = t('statements.confirm.chooseAccount');
-    return (
-      <Button
-        label={label}
-        isDisabled={!preview || hasOpenQuestion}
-        isLoading={update.isRunning}
-        onPress={() => preview && importing.run(preview)}
-      />
-    );
   }
 
   if (importing.isRunning) return <ProgressScreen title={t('statements.importing')} fraction={importing.fraction} />;
@@ -150,7 +131,16 @@ export function ImportReviewScreen(props: ImportReviewScreenProps): ReactElement
     <>
       <ListScreen
         header={<Header title={t('statements.title')} />}
-        footer={renderFooter()}
+        footer={
+          <ImportButton
+            preview={preview}
+            hasOpenQuestion={reading.statement.ambiguities.length > 0}
+            rowCount={addedRows.length}
+            isLoading={update.isRunning}
+            onImport={importing.run}
+            onDiscard={onDiscard}
+          />
+        }
         ListHeaderComponent={listHeader}
         data={addedRows}
         renderItem={({ item, index }) => (

@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, type PickerOption, RowCard } from '../../components';
+import { readDateText } from '../../domain/statements/dateText';
 import type { StatementReading } from '../../domain/statements/import/readStatement';
-import type { Ambiguity, StatementAnswers } from '../../domain/statements/types';
+import type { Ambiguity, DateOrder, StatementAnswers } from '../../domain/statements/types';
+import { useFormatter } from '../../hooks/useFormatter';
 import { HUES } from '../../theme';
 import { useColumnOptions } from './useColumnOptions';
 
@@ -17,6 +19,7 @@ interface QuestionCardProps {
 
 export function QuestionCard({ question, reading, onAnswer }: QuestionCardProps): ReactElement {
   const { t } = useTranslation();
+  const { formatDate } = useFormatter();
   const columnOptions = useColumnOptions(reading.statement.layout);
   const { code, choices, lineNumber, value } = question;
   const answer = reading.choices.answers?.[code];
@@ -25,7 +28,11 @@ export function QuestionCard({ question, reading, onAnswer }: QuestionCardProps)
     if (typeof choice === 'number') return columnOptions[choice] ?? { label: String(choice + 1) };
     if (choice === '.') return { label: t('statements.questions.choices.point') };
     if (choice === ',') return { label: t('statements.questions.choices.comma') };
-    return { label: t(`statements.questions.choices.${choice}`) };
+    const exampleDate = code === 'dateOrder' ? readDateText(value)[choice as DateOrder] : undefined;
+    return {
+      label: t(`statements.questions.choices.${choice}`),
+      description: exampleDate && formatDate(exampleDate, 'medium'),
+    };
   }
 
   return (

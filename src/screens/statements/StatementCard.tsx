@@ -38,7 +38,7 @@ export function StatementCard({ reading, onChooseAccount }: StatementCardProps):
           <AccountField
             key={label}
             label={label || t(hasSeveralSections ? 'statements.account.unnamed' : 'statements.account.label')}
-            canExclude={hasSeveralSections}
+            isOnlySection={!hasSeveralSections}
             accountId={accountId}
             onChange={(id) => onChooseAccount({ label, accountId: id })}
           />
