@@ -11,8 +11,11 @@ const PROFILES_KEY = 'statementProfiles';
 const PAGE_SIZE = 1_000;
 const BYTE_ORDER_MARK = '\uFEFF';
 const ROW_ID = sql<number>`rowid`;
-const IMPORT_ID = sql<string | null>`case when ${recordFiles.kind} = 'transaction' and ${recordFiles.problem} is null
-  then json_extract(ltrim(${recordFiles.content}, ${BYTE_ORDER_MARK}), '$.importId') end`;
+/** Null for a file that is not a transaction. With no filter in `where`, each page is one range scan. */
+const IMPORT_ID = sql`case when ${recordFiles.kind} = 'transaction' and ${recordFiles.problem} is null
+  then coalesce(json_extract(ltrim(${recordFiles.content}, ${BYTE_ORDER_MARK}), '$.importId'), '') end`;
+
+type ImportIdRow = [rowId: number, id: string, importId: string | null];
 
 /** The parsers bring large encoding tables, which start-up should not evaluate. */
 function loadParsers(): typeof import('./parseStatement') {
@@ -64,9 +67,9 @@ export function createStatements(database: Database, keyValueStore: KeyValueStor
       const yieldIfDue = createYielder();
       let rowId: number | undefined = 0;
       while (rowId !== undefined) {
-        const page = getImportIdStatement().all({ rowId });
-        for (const { id, importId } of page) if (id && importId) importIds.set(id, importId);
-        rowId = page.at(-1)?.rowId;
+        const page = getImportIdStatement().values({ rowId }) as ImportIdRow[];
+        for (const [, id, importId] of page) if (importId !== null) importIds.set(id, importId);
+        rowId = page.at(-1)?.[0];
         await yieldIfDue();
       }
       return importIds;

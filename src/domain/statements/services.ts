@@ -32,7 +32,7 @@ export interface Statements {
   readSource(bytes: Uint8Array): Promise<StatementSource>;
   /** Leaves out the entries that await a rate. */
   listEntries(range: DateRange): LedgerEntry[];
-  /** Resolves to the `importId` of each transaction that has one, by transaction id. */
+  /** Resolves to the `importId` of every transaction by its id, with the empty string for none. */
   listImportIds(): Promise<Map<string, string>>;
   /** Resolves to the choices of the account's last import on this device. */
   findProfile(accountId: string): Promise<StatementProfile | undefined>;

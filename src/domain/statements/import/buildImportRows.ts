@@ -1,3 +1,4 @@
+import { splitIntoChunks, sumItems } from '../../collections';
 import { getRecord } from '../../ledger/changes';
 import { allocateMinorUnits, fromMinorUnits, MAX_MINOR_UNITS, toMinorUnits } from '../../money/amounts';
 import { getConversionContext } from '../../rates/convertTransaction';
@@ -7,13 +8,14 @@ import type { Services } from '../../services';
 import { buildTransaction } from '../../transactions/editTransactions';
 import { suggestFields } from '../../transactions/suggestFields';
 import { MAX_NOTE_LENGTH, MAX_PAYEE_LENGTH } from '../../transactions/transactionForm';
-import { sumItems } from '../../collections';
 import { memoizeByText } from '../collections';
 import type { SkipReason, StatementRow } from '../types';
 import type { FileCategories } from './importCategories';
-import { buildImportLink } from './importLinks';
+import { buildImportLink, listImportLinks } from './importLinks';
 import type { StatementSection } from './readStatement';
 import { createRowIdGenerator } from './rowIds';
+
+const LINK_CHUNK_SIZE = 1_000;
 
 export type RowServices = Pick<
   Services,
@@ -44,7 +46,8 @@ export interface ImportRows {
 interface RowRequest {
   sections: readonly StatementSection[];
   categories: FileCategories;
-  ledgerLinks: ReadonlySet<string>;
+  /** The result of `listImportIds`. */
+  importIds: ReadonlyMap<string, string>;
 }
 
 function buildSplits(
@@ -62,14 +65,25 @@ function buildSplits(
   }));
 }
 
+async function collectLinks(importIds: Iterable<string>): Promise<Set<string>> {
+  const links = new Set<string>();
+  const yieldIfDue = createYielder();
+  for (const chunk of splitIntoChunks([...importIds], LINK_CHUNK_SIZE)) {
+    for (const link of chunk.flatMap(listImportLinks)) links.add(link);
+    await yieldIfDue();
+  }
+  return links;
+}
+
 /** Turns each row into a transaction, or gives the reason why it is left out. */
 export async function buildImportRows(
   services: RowServices,
-  { sections, categories, ledgerLinks }: RowRequest,
+  { sections, categories, importIds }: RowRequest,
   onProgress?: ProgressListener,
 ): Promise<ImportRows> {
   const { cryptography, ledger } = services;
   const context = getConversionContext(services);
+  const ledgerLinks = await collectLinks(importIds.values());
   const getRowId = createRowIdGenerator(cryptography);
   const result: ImportRows = { newRows: [], omittedRows: [], importedLinks: new Set() };
 
@@ -91,7 +105,7 @@ export async function buildImportRows(
     const identity = { accountId: account.id, date: row.date, amount: fromMinorUnits(amountMinor, currency), payee };
     const id = await getRowId(identity);
     const link = buildImportLink(account.id, id);
-    if (ledgerLinks.has(link) || ledger.findRecord('transaction', id)) {
+    if (ledgerLinks.has(link) || importIds.has(id)) {
       result.importedLinks.add(link);
       return 'alreadyImported';
     }

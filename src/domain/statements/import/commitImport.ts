@@ -3,7 +3,7 @@ import type { ChangeSet, LedgerCommit } from '../../ledger/ledger';
 import { fromMinorUnits, getAbsoluteAmount, negateAmount, toMinorUnits } from '../../money/amounts';
 import { clearConversion, convertTransaction, getConversionContext } from '../../rates/convertTransaction';
 import type { Account, Category, Transaction } from '../../records/schemas';
-import type { ProgressListener } from '../../scheduling';
+import { createYielder, type ProgressListener } from '../../scheduling';
 import type { Services } from '../../services';
 import { addImportLink } from './importLinks';
 import type { Suggestion } from './listSuggestions';
@@ -40,7 +40,12 @@ function convertToTransfer(services: ImportServices, target: Transaction, row: T
 }
 
 /** An accepted row adds no transaction: its link goes onto the other one, so that a later import recognises it. */
-function listTransactions(services: ImportServices, preview: ImportPreview, suggestions: Suggestion[]): Transaction[] {
+async function listTransactions(
+  services: ImportServices,
+  preview: ImportPreview,
+  suggestions: Suggestion[],
+): Promise<Transaction[]> {
+  const yieldIfDue = createYielder();
   const updatedAt = services.clock.getNow().toISOString();
   const transactionsById = new Map(preview.newRows.map(({ transaction }) => [transaction.id, transaction]));
   for (const { kind, row, entry } of suggestions) {
@@ -49,6 +54,7 @@ function listTransactions(services: ImportServices, preview: ImportPreview, sugg
     const merged = kind === 'transfer' ? convertToTransfer(services, target, row.transaction) : target;
     transactionsById.set(id, { ...merged, importId: addImportLink(target.importId, row.link), updatedAt });
     transactionsById.delete(row.transaction.id);
+    await yieldIfDue();
   }
   return [...transactionsById.values()];
 }
@@ -65,10 +71,14 @@ function offsetOpeningBalance({ account, balanceChangeMinor }: AccountSummary): 
   return { ...account, openingBalance: fromMinorUnits(openingMinor, account.currency) };
 }
 
-function planImport(services: ImportServices, preview: ImportPreview, decisions: ImportDecisions): ChangeSet {
+async function planImport(
+  services: ImportServices,
+  preview: ImportPreview,
+  decisions: ImportDecisions,
+): Promise<ChangeSet> {
   const { acceptedKeys, keptBalanceAccountIds } = decisions;
   const addedRows = listAddedRows(preview, acceptedKeys);
-  const transactions = listTransactions(services, preview, listAcceptedSuggestions(preview, acceptedKeys));
+  const transactions = await listTransactions(services, preview, listAcceptedSuggestions(preview, acceptedKeys));
   const keptBalanceRows = addedRows.filter(({ transaction }) => keptBalanceAccountIds.has(transaction.accountId));
   return {
     message: `Import ${addedRows.length} transaction${addedRows.length === 1 ? '' : 's'} from ${preview.request.fileName}`,

@@ -6,7 +6,7 @@ export function buildImportLink(accountId: string, rowId: string): string {
 }
 
 export function listImportLinks(importId: string | undefined): string[] {
-  return importId?.split(' ') ?? [];
+  return importId ? importId.split(' ') : [];
 }
 
 export function listAccountLinks(importId: string | undefined, accountId: string): string[] {

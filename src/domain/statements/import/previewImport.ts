@@ -3,7 +3,6 @@ import type { ProgressListener } from '../../scheduling';
 import type { Services } from '../../services';
 import { buildImportRows, type ImportRow, type OmittedRow, type RowServices } from './buildImportRows';
 import { type CategoryOptions, matchFileCategories } from './importCategories';
-import { listImportLinks } from './importLinks';
 import { listSuggestions, type Suggestion } from './listSuggestions';
 import type { StatementSection } from './readStatement';
 
@@ -34,10 +33,9 @@ export async function previewImport(
   const { sections } = request;
   const { revision } = services.ledger.getState();
   const importIds = await services.statements.listImportIds();
-  const ledgerLinks = new Set([...importIds.values()].flatMap(listImportLinks));
   const includedRows = sections.flatMap(({ accountId, rows }) => (accountId ? rows : []));
   const categories = matchFileCategories(services, includedRows, request);
-  const rows = await buildImportRows(services, { sections, categories, ledgerLinks }, onProgress);
+  const rows = await buildImportRows(services, { sections, categories, importIds }, onProgress);
   return {
     request,
     revision,

@@ -27,6 +27,9 @@ export interface StatementSection {
 export interface StatementReading {
   fileName: string;
   source: StatementSource;
+  /** The choices that the user made for this file. */
+  ownChoices: ReadingChoices;
+  /** `ownChoices` on top of those remembered for the account. */
   choices: ReadingChoices;
   statement: ParsedStatement;
   /** The open questions, and the answered ones so that an answer can be changed. */
@@ -46,6 +49,10 @@ export function listAccountIds(sections: readonly StatementSection[]): string[] 
 /** An edited mapping overrides the answer to such a question. */
 function isColumnQuestion(code: AmbiguityCode): boolean {
   return code === 'amountColumn' || code === 'debitColumn';
+}
+
+function mergeChoices(earlier: ReadingChoices, later: ReadingChoices): ReadingChoices {
+  return { ...earlier, ...later, answers: { ...earlier.answers, ...later.answers } };
 }
 
 function reverseSign(row: StatementRow): StatementRow {
@@ -108,15 +115,14 @@ async function applyProfile(services: ReadingServices, reading: StatementReading
   if (!accountId) return reading;
   const profile = await services.statements.findProfile(accountId);
   const remembered = profile?.fileSignature === getFileSignature(reading.statement) ? profile.choices : {};
-  const answers = { ...remembered.answers, ...reading.choices.answers };
-  return interpretReading(services, { ...reading, choices: { ...remembered, ...reading.choices, answers } });
+  return interpretReading(services, { ...reading, choices: mergeChoices(remembered, reading.ownChoices) });
 }
 
 /** @throws AppError with a `statements` code. */
 export async function readStatement(services: ReadingServices, file: PickedFile): Promise<StatementReading> {
   assertFileSize(file.byteCount);
   const source = await services.statements.readSource(await file.readBytes());
-  const emptyReading = { fileName: file.name, source, choices: {}, questions: [], sections: [] };
+  const emptyReading = { fileName: file.name, source, ownChoices: {}, choices: {}, questions: [], sections: [] };
   return applyProfile(services, await interpretReading(services, emptyReading));
 }
 
@@ -135,8 +141,8 @@ export function changeChoices(
   reading: StatementReading,
   changes: ReadingChoices,
 ): Promise<StatementReading> {
-  const answers = { ...reading.choices.answers, ...changes.answers };
-  return interpretReading(services, { ...reading, choices: { ...reading.choices, ...changes, answers } });
+  const ownChoices = mergeChoices(reading.ownChoices, changes);
+  return interpretReading(services, { ...reading, ownChoices, choices: mergeChoices(reading.choices, changes) });
 }
 
 export async function rememberChoices({ statements }: ReadingServices, reading: StatementReading): Promise<void> {
