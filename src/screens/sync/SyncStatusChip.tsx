@@ -1,5 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 
-export function SyncStatusChip(): ReactElement | null {
-  return null;
+import { Chip } from '../../components';
+import type { SyncState } from '../../domain/sync/status';
+import type { Tone } from '../../theme';
+import { getSyncStateLabel, SYNC_STATE_TILES } from './syncStatusLabels';
+import { useSyncStatus } from './useSyncStatus';
+
+/** The gutters, the Ledger's title and the Settings button. A longer label takes a second line inside the chip. */
+const RESERVED_HEADER_WIDTH = 190;
+
+const TONES_BY_STATE: Partial<Record<SyncState, Tone>> = {
+  question: 'warning',
+  error: 'negative',
+  conflict: 'negative',
+};
+
+export function SyncStatusChip(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const status = useSyncStatus();
+  const { state } = status;
+  const label = getSyncStateLabel(status, t);
+  const widthLimit = { flexShrink: 1, maxWidth: (width - RESERVED_HEADER_WIDTH) * fontScale };
+  return (
+    <View style={widthLimit}>
+      <Chip
+        label={label}
+        accessibilityLabel={t('sync.statusLabel', { status: label })}
+        tone={TONES_BY_STATE[state]}
+        icon={status.isSyncing ? 'sync-outline' : `${SYNC_STATE_TILES[state].icon}-outline`}
+        iconColor={state === 'synced' ? 'positive' : undefined}
+        onPress={() => navigation.navigate(state === 'conflict' ? 'Conflicts' : 'Sync')}
+      />
+    </View>
+  );
 }
