@@ -6,7 +6,7 @@ import { EXPO_ENVIRONMENT, MANAGE_ARGUMENTS } from './subprocesses';
 
 const MANAGE_COMMAND = `poetry ${MANAGE_ARGUMENTS.join(' ')}`;
 
-/** A phone reaches the server over the local network. */
+/** A phone reaches the server and the git host over the local network. */
 const LISTEN_HOST = process.env.SERVER_HOST ?? '0.0.0.0';
 
 /** What `npm run dev` keeps running. `{@}` stands for the command's own arguments. */
@@ -18,5 +18,6 @@ export const DEV_PROCESSES: ConcurrentlyCommandInput[] = [
     env: { SERVER_HOST: LISTEN_HOST, SERVER_PORT: DEV_SERVER_PORT },
   },
   { name: 'worker', command: `${MANAGE_COMMAND} worker`, cwd: SERVER_DIRECTORY },
+  { name: 'git', command: 'tsx dev/gitHost/main.ts', env: { GIT_HOST_ADDRESS: LISTEN_HOST } },
   { name: 'app', command: 'expo start dev {@}', env: EXPO_ENVIRONMENT },
 ];
