@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, ListRow, RowCard, Screen, Stack, Text } from '../../components';
 import type { ScreenProps } from '../../navigation/routeParams';
 import { HUES } from '../../theme';
+import { UnfinishedSetupScreen } from '../sync/connect/UnfinishedSetupScreen';
+import { useSyncStatus } from '../sync/useSyncStatus';
 import { AppMark } from './AppMark';
 
 const HIGHLIGHTS = [
@@ -14,6 +16,9 @@ const HIGHLIGHTS = [
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation();
+  const { remote } = useSyncStatus();
+  if (remote) return <UnfinishedSetupScreen remote={remote} />;
+
   const footer = (
     <>
       <Button label={t('onboarding.startLocal')} onPress={() => navigation.navigate('ChooseHomeCurrency')} />
