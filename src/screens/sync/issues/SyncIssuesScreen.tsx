@@ -56,7 +56,21 @@ export function SyncIssuesScreen(): ReactElement {
   const { remote } = useSyncStatus();
   const files = useInvalidFiles();
   const check = useSyncAction();
-  const hasFiles = files.length > 0;
+  const header = <Header title={t('sync.issues.title')} />;
+
+  if (files.length === 0) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          icon="checkmark"
+          tone="positive"
+          title={t('sync.issues.none.title')}
+          message={t('sync.issues.none.message')}
+        />
+      </Screen>
+    );
+  }
+
   const introduction = (
     <Stack gap="xs" paddingHorizontal="xs">
       <Text variant="section">{t('sync.issues.count', { count: files.length })}</Text>
@@ -66,22 +80,12 @@ export function SyncIssuesScreen(): ReactElement {
 
   return (
     <ListScreen
-      header={<Header title={t('sync.issues.title')} />}
-      footer={
-        hasFiles && remote && <Button label={t('sync.issues.check')} isLoading={check.isRunning} onPress={check.run} />
-      }
+      header={header}
+      footer={remote && <Button label={t('sync.issues.check')} isLoading={check.isRunning} onPress={check.run} />}
       data={files}
       keyExtractor={({ path }) => path}
       renderItem={({ item }) => <InvalidFileCard file={item} />}
-      ListHeaderComponent={hasFiles ? introduction : null}
-      ListEmptyComponent={
-        <EmptyState
-          icon="checkmark"
-          tone="positive"
-          title={t('sync.issues.none.title')}
-          message={t('sync.issues.none.message')}
-        />
-      }
+      ListHeaderComponent={introduction}
     />
   );
 }
