@@ -8,4 +8,5 @@ export async function createEmptyLedger({ services }: SetUpContext): Promise<voi
 
 export async function createSampleLedger({ services }: SetUpContext): Promise<void> {
   await loadSampleLedger(services);
+  await services.preferences.updateState({ isBackupNoticeDismissed: true });
 }
