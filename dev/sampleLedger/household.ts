@@ -69,5 +69,5 @@ export const BUDGETS: { category: DefaultCategoryKey; monthlyLimit: string; isRo
   { category: 'eatingOut', monthlyLimit: '120.00' },
   { category: 'transport', monthlyLimit: '150.00' },
   { category: 'health', monthlyLimit: '90.00' },
-  { category: 'shopping', monthlyLimit: '110.00', isRolloverEnabled: true },
+  { category: 'shopping', monthlyLimit: '135.00', isRolloverEnabled: true },
 ];

@@ -5,17 +5,13 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { SheetProvider, ToastProvider } from '../components';
+import { EraseDeviceContext } from '../hooks/useEraseDevice';
 import { type NativeViews, NativeViewsContext } from '../hooks/useNativeViews';
 import { ServicesContext } from '../hooks/useServices';
-import { RecoveryScreen } from '../screens/recovery/RecoveryScreen';
-import { RepairScreen } from '../screens/recovery/RepairScreen';
 import { FONT_SOURCES } from '../theme';
-import { toLocalDate } from '../domain/dates/calendar';
 import type { Adapters } from './adapters';
-import { DisplayProviders } from './DisplayProviders';
 import { RunningApp } from './RunningApp';
-import { recoverLedger } from './storage';
+import { StoppedApp } from './StoppedApp';
 import { useLaunch } from './useLaunch';
 
 void preventAutoHideAsync();
@@ -29,7 +25,7 @@ interface AppProps {
 
 export function App({ adapters, views, children }: AppProps): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
-  const { state, relaunch } = useLaunch(adapters);
+  const { state, relaunch, eraseDevice } = useLaunch(adapters);
   const isVisible = state !== undefined && (areFontsLoaded || fontError !== null);
   useEffect(() => {
     if (isVisible) hideSplashScreen();
@@ -43,29 +39,12 @@ export function App({ adapters, views, children }: AppProps): ReactElement | nul
           <NativeViewsContext value={views}>
             {state.status === 'running' ? (
               <ServicesContext value={state.services}>
-                <RunningApp>{children}</RunningApp>
+                <EraseDeviceContext value={eraseDevice}>
+                  <RunningApp>{children}</RunningApp>
+                </EraseDeviceContext>
               </ServicesContext>
             ) : (
-              <DisplayProviders
-                device={adapters}
-                preferences={state.preferences}
-                today={toLocalDate(adapters.clock.getNow())}
-              >
-                <ToastProvider>
-                  <SheetProvider>
-                    {state.status === 'repairing' ? (
-                      <RepairScreen progress={state.progress} />
-                    ) : (
-                      <RecoveryScreen
-                        error={state.error}
-                        onRetry={relaunch}
-                        onRecoverLedger={() => recoverLedger(adapters).then(relaunch)}
-                        onRebuildIndex={() => adapters.databaseDriver.deleteDatabase().then(relaunch)}
-                      />
-                    )}
-                  </SheetProvider>
-                </ToastProvider>
-              </DisplayProviders>
+              <StoppedApp adapters={adapters} state={state} relaunch={relaunch} />
             )}
           </NativeViewsContext>
         </KeyboardProvider>

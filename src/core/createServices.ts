@@ -19,6 +19,7 @@ import { createCaptureServices } from './features/capture';
 import type { FeatureContext } from './features/featureContext';
 import { createPlanServices } from './features/plan';
 import { createRateServices } from './features/rates';
+import { createReminderServices } from './features/reminders';
 import { createReportServices } from './features/reports';
 import { createStatementServices } from './features/statements';
 import { createSyncServices } from './features/sync';
@@ -60,6 +61,7 @@ export async function createServices(adapters: Adapters, onRepairProgress?: Prog
     ...createBackupServices(context),
     ...createBudgetServices(context),
     ...createRateServices(context),
+    ...createReminderServices(context),
     ...createReportServices(context),
     ...createStatementServices(context),
     ...(await createCaptureServices(context)),

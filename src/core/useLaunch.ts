@@ -1,18 +1,19 @@
 import { useCallback, useEffect, useState } from 'react';
 
 import { type Preferences, preferencesSchema } from '../domain/preferences/preferences';
-import type { Progress } from '../domain/scheduling';
+import { type Progress, runInBackground } from '../domain/scheduling';
 import type { Services } from '../domain/services';
 import type { Adapters } from './adapters';
 import { createServices } from './createServices';
-import { openPreferences } from './storage';
+import { eraseStorage, openPreferences } from './storage';
 
 /** A repair of fewer files ends behind the splash screen. */
 const MIN_VISIBLE_REPAIR_COUNT = 200;
 
-type LaunchState =
+export type LaunchState =
   | { status: 'repairing'; preferences: Preferences; progress: Progress }
   | { status: 'failed'; preferences: Preferences; error: unknown }
+  | { status: 'erasing'; preferences: Preferences }
   | { status: 'running'; services: Services };
 
 async function launchApp(adapters: Adapters, setState: (state: LaunchState) => void): Promise<void> {
@@ -31,10 +32,27 @@ async function launchApp(adapters: Adapters, setState: (state: LaunchState) => v
   }
 }
 
-/** `state` is undefined until there is something to show. */
-export function useLaunch(adapters: Adapters): { state: LaunchState | undefined; relaunch(): Promise<void> } {
+interface Launch {
+  /** Undefined until there is something to show. */
+  state: LaunchState | undefined;
+  relaunch(): Promise<void>;
+  eraseDevice(): Promise<void>;
+}
+
+export function useLaunch(adapters: Adapters): Launch {
   const [state, setState] = useState<LaunchState>();
   const relaunch = useCallback(() => launchApp(adapters, setState), [adapters]);
   useEffect(() => void relaunch(), [relaunch]);
-  return { state, relaunch };
+
+  // An effect, so that the screens and the background work have stopped before their storage goes.
+  const isErasing = state?.status === 'erasing';
+  useEffect(() => {
+    if (isErasing) runInBackground(eraseStorage(adapters).finally(relaunch));
+  }, [adapters, isErasing, relaunch]);
+
+  async function eraseDevice(): Promise<void> {
+    setState({ status: 'erasing', preferences: (await openPreferences(adapters)).getState() });
+  }
+
+  return { state, relaunch, eraseDevice };
 }

@@ -1,6 +1,7 @@
 import type { AccountQueries } from './accounts/queries';
 import type { ActivityServices } from './activity/services';
 import type { BackupServices } from './backup/services';
+import type { ReminderServices } from './bills/services';
 import type { BudgetServices } from './budgets/services';
 import type { CaptureServices } from './capture/services';
 import type { DraftStore } from './drafts/draft';
@@ -34,6 +35,7 @@ export type Services = BaseServices &
   CaptureServices &
   PlanServices &
   RateServices &
+  ReminderServices &
   ReportServices &
   StatementServices &
   SyncServices;

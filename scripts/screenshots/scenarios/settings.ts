@@ -13,6 +13,7 @@ export const scenarios: Scenario[] = [
   buildTapScenario('settings-lock', ['Settings', /^App lock/]),
   buildTapScenario('settings-help', ['Settings', 'Help']),
   buildTapScenario('settings-help-topic', ['Settings', 'Help', 'What leaves my phone?']),
+  buildTapScenario('settings-erase', ['Settings', /^Erase data/]),
   buildTapScenario('settings-about', ['Settings', 'About']),
   { ...buildTapScenario('activity-empty', ['Settings', /^Activity/]), startState: 'emptyLedger' },
   ...Object.entries(ACTIVITY_STEPS).map(([name, controlNames]) =>

@@ -1,6 +1,6 @@
 import { and, between, eq, gt, isNotNull, sql } from 'drizzle-orm';
 
-import type { KeyValueStore } from '../../domain/platform/storage';
+import type { KeyValueStore, SettingKey } from '../../domain/platform/storage';
 import { createYielder } from '../../domain/scheduling';
 import type { StatementProfile, Statements } from '../../domain/statements/services';
 import type { Database } from '../database/database';
@@ -23,7 +23,7 @@ function loadParsers(): typeof import('./parseStatement') {
   return require('./parseStatement');
 }
 
-export function createStatements(database: Database, keyValueStore: KeyValueStore): Statements {
+export function createStatements(database: Database, keyValueStore: KeyValueStore<SettingKey>): Statements {
   const getEntryStatement = prepareLazily(() =>
     database
       .select({

@@ -3,14 +3,14 @@ import { Camera } from 'expo-camera';
 import { getPermissionsAsync, requestPermissionsAsync } from 'expo-notifications';
 
 import type { PermissionKind, Permissions, PermissionStatus } from '../../domain/platform/device';
-import type { KeyValueStore } from '../../domain/platform/storage';
+import type { KeyValueStore, SettingKey } from '../../domain/platform/storage';
 import { ensureReminderChannel } from './reminderChannel';
 
 const NOTIFICATIONS_REQUESTED_KEY = 'permissions.notificationsRequested';
 
 type PermissionCalls = Record<PermissionKind, () => Promise<{ status: PermissionStatus }>>;
 
-export function createPermissions(keyValueStore: KeyValueStore): Permissions {
+export function createPermissions(keyValueStore: KeyValueStore<SettingKey>): Permissions {
   /** Android 13+ gives the same response before the first prompt and after one refusal. */
   async function getNotificationPermission(): Promise<{ status: PermissionStatus }> {
     const { status, canAskAgain } = await getPermissionsAsync();

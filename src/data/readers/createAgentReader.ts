@@ -1,6 +1,6 @@
 import type { AgentConnection } from '../../domain/capture/readerSettings';
 import type { AgentReader, CaptureServices } from '../../domain/capture/services';
-import type { KeyValueStore } from '../../domain/platform/storage';
+import type { KeyValueStore, SecretKey } from '../../domain/platform/storage';
 import { buildReadRequest, parseAnswerBody } from './readRequest';
 import { readWithOpenAi } from './readWithOpenAi';
 import { sendAgentRequest } from './sendAgentRequest';
@@ -11,7 +11,7 @@ const CREDENTIALS_KEY = 'agent.credentials';
 type Credentials = Pick<AgentConnection, 'endpoint' | 'key'>;
 
 export function createAgentReader(
-  secureStore: KeyValueStore,
+  secureStore: KeyValueStore<SecretKey>,
   settings: CaptureServices['readerSettings'],
 ): AgentReader {
   return {

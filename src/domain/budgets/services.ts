@@ -1,4 +1,3 @@
-import type { ReminderServices } from '../bills/services';
 import type { BudgetPeriod } from './periods';
 
 /** In home minor units, net of refunds. */
@@ -25,6 +24,6 @@ export interface BudgetQueries {
   sumSpending(range: SpendingRange): Spending;
 }
 
-export interface BudgetServices extends ReminderServices {
+export interface BudgetServices {
   budgets: BudgetQueries;
 }

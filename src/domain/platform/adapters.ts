@@ -11,7 +11,7 @@ import type {
 import type { Documents } from './documents';
 import type { Images, Recorder } from './media';
 import type { Notifications } from './notifications';
-import type { FileSystem, KeyValueStore } from './storage';
+import type { FileSystem, KeyValueStore, SecretKey, SettingKey } from './storage';
 
 /** The thinnest wrappers of the platform's APIs. An entry point hands in real or fake ones. */
 export interface PlatformAdapters {
@@ -22,12 +22,12 @@ export interface PlatformAdapters {
   documents: Documents;
   fileSystem: FileSystem;
   images: Images;
-  keyValueStore: KeyValueStore;
+  keyValueStore: KeyValueStore<SettingKey>;
   lifecycle: Lifecycle;
   network: Network;
   notifications: Notifications;
   permissions: Permissions;
   recorder: Recorder;
-  secureStore: KeyValueStore;
+  secureStore: KeyValueStore<SecretKey>;
   system: System;
 }

@@ -31,9 +31,22 @@ export interface FileSystem {
   getUri(path: string): Promise<string>;
 }
 
-/** Keys hold only letters, digits, `.`, `-` and `_`, which is what the secure store accepts. */
-export interface KeyValueStore {
-  getItem(key: string): Promise<string | null>;
-  setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
+// The secure store cannot list its keys, so every key is declared here, where erasing the device finds it.
+export const SETTING_KEYS = [
+  'entitlement',
+  'permissions.notificationsRequested',
+  'preferences',
+  'readers',
+  'statementProfiles',
+  'sync',
+] as const;
+export const SECRET_KEYS = ['agent.credentials', 'install', 'sync.token'] as const;
+
+export type SettingKey = (typeof SETTING_KEYS)[number];
+export type SecretKey = (typeof SECRET_KEYS)[number];
+
+export interface KeyValueStore<Key extends string = string> {
+  getItem: (key: Key) => Promise<string | null>;
+  setItem: (key: Key, value: string) => Promise<void>;
+  removeItem: (key: Key) => Promise<void>;
 }

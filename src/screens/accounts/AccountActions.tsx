@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet, ListRow, RowCard } from '../../components';
+import { ListRow, RowCard } from '../../components';
 import {
   canArchiveAccount,
   deleteAccount,
@@ -11,18 +11,17 @@ import {
 import type { Account } from '../../domain/records/schemas';
 import { useAction } from '../../hooks/useAction';
 import { useCommitToast } from '../../hooks/useCommitToast';
-import { useDisclosure } from '../../hooks/useDisclosure';
 import { useQuery } from '../../hooks/useQuery';
 import { useServices } from '../../hooks/useServices';
 import { HUES } from '../../theme';
 import { RecordHistoryRow } from '../activity/RecordHistoryRow';
+import { DeleteRecordRow } from '../ledger/DeleteRecordRow';
 
 export function AccountActions({ account, onDone }: { account: Account; onDone(): void }): ReactElement {
   const { id, archived } = account;
   const { t } = useTranslation();
   const services = useServices();
   const showCommitToast = useCommitToast();
-  const deleteSheet = useDisclosure();
   const isUsed = useQuery(hasTransactions, id);
   const isArchiveBlocked = !useQuery(canArchiveAccount, account) && !archived;
   const action = archived ? 'unarchive' : 'archive';
@@ -48,24 +47,17 @@ export function AccountActions({ account, onDone }: { account: Account; onDone()
           onPress={isArchiveBlocked ? undefined : toggleArchived.run}
         />
         {!isUsed && (
-          <ListRow
-            tile={{ icon: 'trash', color: HUES.pink }}
-            title={t('accounts.delete.action')}
-            onPress={deleteSheet.openSheet}
+          <DeleteRecordRow
+            label={t('accounts.delete.action')}
+            confirmTitle={t('accounts.delete.title')}
+            confirmMessage={t('accounts.delete.message')}
+            onConfirm={confirmDeletion}
           />
         )}
       </RowCard>
       <RowCard>
         <RecordHistoryRow kind="account" id={id} />
       </RowCard>
-      <ConfirmSheet
-        {...deleteSheet.sheetProps}
-        title={t('accounts.delete.title')}
-        message={t('accounts.delete.message')}
-        confirmLabel={t('common.actions.delete')}
-        isDestructive
-        onConfirm={confirmDeletion}
-      />
     </>
   );
 }

@@ -6,6 +6,7 @@ import { ListRow } from '../../components';
 import type { AccountBalance } from '../../domain/accounts/balances';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLookups } from '../../hooks/useLookups';
+import { useConflictBadge } from '../ledger/useConflictBadge';
 import { ACCOUNT_TILES } from './accountOptions';
 import { useBalanceNote } from './useBalanceNote';
 
@@ -29,6 +30,7 @@ export function AccountRow({ balance }: { balance: AccountBalance }): ReactEleme
       value={formatMoney(amountMinor, currency)}
       subvalue={useBalanceNote(balance)}
       subvalueColor={homeMinor === null || pendingCount > 0 ? 'warning' : undefined}
+      badge={useConflictBadge(accountId)}
       onPress={openAccount}
     />
   );

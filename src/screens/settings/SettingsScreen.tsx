@@ -15,6 +15,7 @@ import { HomeCurrencySettingsRow } from '../rates/HomeCurrencySettingsRow';
 import { ImportSettingsRow } from '../statements/ImportSettingsRow';
 import { SyncSettingsCard } from '../sync/SyncSettingsCard';
 import { DisplaySettingsCard } from './DisplaySettingsCard';
+import { EraseSettingsRow } from './EraseSettingsRow';
 import { PrivacySettingsCard } from './PrivacySettingsCard';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
@@ -65,6 +66,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           hasChevron
           onPress={() => navigation.navigate('About')}
         />
+      </RowCard>
+      <RowCard>
+        <EraseSettingsRow />
       </RowCard>
     </Screen>
   );

@@ -62,6 +62,7 @@ CREATE TABLE `category_totals` (
 );
 --> statement-breakpoint
 CREATE INDEX `category_totals_by_month` ON `category_totals` (`month`);--> statement-breakpoint
+CREATE INDEX `category_totals_for_rollover` ON `category_totals` (`category_id`,`month`,`spent_minor`,`pending_count`);--> statement-breakpoint
 CREATE TABLE `index_state` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`commit_id` text,

@@ -126,6 +126,7 @@ export const categoryTotals = sqliteTable(
   (table) => [
     primaryKey({ columns: [table.categoryId, table.month] }),
     index('category_totals_by_month').on(table.month),
+    index('category_totals_for_rollover').on(table.categoryId, table.month, table.spentMinor, table.pendingCount),
   ],
 );
 

@@ -125,3 +125,29 @@ it('restores a deleted transaction from Activity', async () => {
   await screen.findByText('Restored');
   expect(services.ledger.findRecord('transaction', transaction.id)).toEqual(transaction);
 });
+
+describe('erasing the device', () => {
+  async function openEraseSheet() {
+    const { adapters } = await renderApp((await createDevice({ areAmountsHidden: true })).adapters);
+    await adapters.secureStore.setItem('sync.token', 'secret');
+    for (const name of ['Settings', 'Erase data from this phone']) await pressControl(name);
+    return adapters;
+  }
+
+  it('waits for an acknowledgement', async () => {
+    await openEraseSheet();
+
+    expect(screen.getByRole('button', { name: 'Erase everything' })).toBeDisabled();
+  });
+
+  it('returns to onboarding with no record, setting or secret', async () => {
+    const { fileSystem, keyValueStore, secureStore } = await openEraseSheet();
+    await pressControl(/^I understand/, 'switch');
+
+    await pressControl('Erase everything');
+
+    expect(await screen.findByText('Start local only')).toBeOnTheScreen();
+    expect(await fileSystem.listDirectory('ledger/transactions')).toEqual([]);
+    expect([await keyValueStore.getItem('preferences'), await secureStore.getItem('sync.token')]).toEqual([null, null]);
+  });
+});

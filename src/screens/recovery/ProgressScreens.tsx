@@ -16,3 +16,12 @@ export function RepairScreen({ progress }: { progress: Progress }): ReactElement
     </Screen>
   );
 }
+
+export function ErasingScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <ProgressView title={t('settings.erase.running')} />
+    </Screen>
+  );
+}
