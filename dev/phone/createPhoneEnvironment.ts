@@ -2,13 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { reloadAppAsync } from 'expo';
 import Constants from 'expo-constants';
 
+import { eraseStorage } from '../../src/core/storage';
 import { createDeviceAdapters } from '../../src/data/platform/createDeviceAdapters';
 import { deviceViews } from '../../src/data/platform/deviceViews';
 import { readAppIdentity } from '../../src/data/platform/readAppConfiguration';
 import { buildDevAddresses } from '../devAddresses';
 import type { DevEnvironment } from '../devEnvironment';
 import { createFakePlanAdapters } from '../fakes/createFakePlanAdapters';
-import { createClearableStore } from './createClearableStore';
 
 /** Expo Go has `hostUri`. In a development build, Expo sets `location` to the address that served the bundle. */
 function getMetroHostname(): string {
@@ -18,18 +18,16 @@ function getMetroHostname(): string {
 
 export function createPhoneEnvironment(): DevEnvironment {
   const deviceAdapters = createDeviceAdapters({ ...readAppIdentity(), ...buildDevAddresses(getMetroHostname()) });
-  const secureStore = createClearableStore(deviceAdapters.secureStore);
-  const planAdapters = createFakePlanAdapters({ ...deviceAdapters, secureStore });
+  const planAdapters = createFakePlanAdapters(deviceAdapters);
+  const adapters = { ...deviceAdapters, ...planAdapters };
 
   return {
-    adapters: { ...deviceAdapters, ...planAdapters, secureStore },
+    adapters,
     views: deviceViews,
     fakes: planAdapters,
     isMenuEnabled: true,
     async resetInstall() {
-      await deviceAdapters.databaseDriver.deleteDatabase();
-      await deviceAdapters.fileSystem.deletePath('');
-      await secureStore.clearItems();
+      await eraseStorage(adapters);
       await AsyncStorage.clear();
       await reloadAppAsync();
     },

@@ -40,12 +40,13 @@ function createMonthTotals(deleteTotal: Statement, insertTotal: Statement): Mont
 }
 
 export function createCategoryTotals(database: Database): MonthTotals {
-  const { categoryId, date } = categoryEntries;
+  const { categoryId, date, flow, homeMinor } = categoryEntries;
   const total = database
     .select({
       categoryId,
       month: sql<string>`${MONTH}`.as('month'),
       ...CATEGORY_ENTRY_TOTALS,
+      pendingCount: sumIntegers(sql`${homeMinor} is null and ${flow} = 'spending'`).as('pending_count'),
     })
     .from(categoryEntries)
     .where(and(eq(categoryId, ID), between(date, START_DATE, END_DATE)))
