@@ -8,11 +8,11 @@ export const MAX_RECEIPT_BYTE_COUNT = 200_000;
 
 /** Quality is lowered before size, because small print survives compression better than scaling. */
 const ENCODING_STEPS: readonly JpegOptions[] = [
-  { maxDimension: 1600, quality: 0.6 },
-  { maxDimension: 1600, quality: 0.35 },
-  { maxDimension: 1280, quality: 0.35 },
-  { maxDimension: 1024, quality: 0.3 },
-  { maxDimension: 640, quality: 0.3 },
+  { maxDimension: 1600, quality: 0.7 },
+  { maxDimension: 1600, quality: 0.5 },
+  { maxDimension: 1600, quality: 0.3 },
+  { maxDimension: 1200, quality: 0.3 },
+  { maxDimension: 720, quality: 0.3 },
 ];
 
 const MARKERS = { startOfImage: 0xffd8, startOfScan: 0xffda, jfif: 0xffe0, adobe: 0xffee };

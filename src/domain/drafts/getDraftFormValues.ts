@@ -6,6 +6,9 @@ import { suggestFields } from '../transactions/suggestFields';
 import { EMPTY_FORM_VALUES, type TransactionFormValues } from '../transactions/transactionForm';
 import type { Draft, ParsedFields } from './draft';
 
+const READ_FIELD_NAMES = ['amount', 'currency', 'payee', 'date'] as const;
+const FIELD_NAMES_WITHOUT_DEFAULT = ['amount', 'payee'] as const;
+
 function getParsedType({ amount, isRefund }: ParsedFields): TransactionType {
   if (isRefund) return 'refund';
   return amount ? getTransactionType({ amount }) : 'expense';
@@ -34,6 +37,7 @@ export function getDraftFormValues(
 /** Lists the fields that the reader did not find and the user has not set. No reader gives a category. */
 export function listMissingFields({ input, parsed, edits, status }: Draft): (keyof TransactionFormValues)[] {
   if (input === 'manual' || status === 'reading') return [];
-  const unreadFields = (['amount', 'currency', 'payee', 'date'] as const).filter((name) => !parsed[name]);
+  const names = status === 'ready' ? READ_FIELD_NAMES : FIELD_NAMES_WITHOUT_DEFAULT;
+  const unreadFields = names.filter((name) => !parsed[name]);
   return [...unreadFields, 'categoryId' as const].filter((name) => !(name in edits));
 }

@@ -64,7 +64,7 @@ export function AgentForm({ savedValues }: { savedValues: AgentConnection }): Re
     </Header>
   );
   const footer = (
-    <Row>
+    <Row align="stretch">
       <Button
         flex={1}
         variant="tinted"

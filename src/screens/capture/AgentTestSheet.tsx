@@ -5,6 +5,7 @@ import { Banner, Button, FieldRow, RowCard, Sheet, SkeletonRows, Text } from '..
 import type { AgentConnection } from '../../domain/capture/readerSettings';
 import { TEST_PHRASE, testAgent } from '../../domain/capture/requestFields';
 import type { ParsedFields } from '../../domain/drafts/draft';
+import { toMinorUnits } from '../../domain/money/amounts';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -12,10 +13,10 @@ import { useServices } from '../../hooks/useServices';
 
 function TestAnswer({ fields: { amount, currency, payee, date } }: { fields: ParsedFields }): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
+  const { formatDate, formatMoney } = useFormatter();
+  const money = amount && currency && formatMoney(toMinorUnits(amount, currency), currency, { isAlwaysVisible: true });
   const rows = [
-    { label: t('money.amount'), value: amount },
-    { label: t('money.currency'), value: currency },
+    { label: t('money.amount'), value: money ?? amount },
     { label: t('transactions.fields.payee'), value: payee },
     { label: t('transactions.fields.date'), value: date && formatDate(date) },
   ];
@@ -56,7 +57,7 @@ export function AgentTestSheet({
     >
       <Text color="secondaryText">{t('capture.agent.test.phrase', { phrase: TEST_PHRASE })}</Text>
       {fields && <TestAnswer fields={fields} />}
-      {!fields && (error ? <Banner tone="negative" message={getErrorMessage(error)} /> : <SkeletonRows rowCount={4} />)}
+      {!fields && (error ? <Banner tone="negative" message={getErrorMessage(error)} /> : <SkeletonRows rowCount={3} />)}
     </Sheet>
   );
 }

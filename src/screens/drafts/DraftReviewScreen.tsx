@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ConfirmSheet, Header, InlineError, Screen } from '../../components';
+import { Button, ConfirmSheet, Header, IconButton, InlineError, Screen } from '../../components';
 import { fileDraft } from '../../domain/drafts/fileDraft';
 import { listMissingFields } from '../../domain/drafts/getDraftFormValues';
 import { discardDraft } from '../../domain/drafts/manageDrafts';
@@ -37,6 +37,17 @@ export function DraftReviewScreen({ navigation, route }: ScreenProps<'DraftRevie
     navigation.goBack();
   });
 
+  const header = (
+    <Header title={t(isNewEntry ? 'ledger.newTransaction' : 'transactions.reviewDraft')} leading="close">
+      {!!draft.imagePath && (
+        <IconButton
+          icon="receipt-outline"
+          label={t('capture.receipt.view')}
+          onPress={() => navigation.navigate('Receipt', { draft })}
+        />
+      )}
+    </Header>
+  );
   const footer = (
     <>
       <InlineError message={file.errorMessage} />
@@ -50,10 +61,7 @@ export function DraftReviewScreen({ navigation, route }: ScreenProps<'DraftRevie
     </>
   );
   return (
-    <Screen
-      header={<Header title={t(isNewEntry ? 'ledger.newTransaction' : 'transactions.reviewDraft')} leading="close" />}
-      footer={footer}
-    >
+    <Screen header={header} footer={footer}>
       <DraftStatusBanner draft={draft} />
       <TransactionFormFields
         control={form.control}

@@ -35,10 +35,10 @@ describe('encoding', () => {
   });
 
   it('shrinks from 1600 pixels until the receipt fits', async () => {
-    const encoder = jest.fn((_bytes, { maxDimension }) => (maxDimension > 1280 ? OVERSIZED_JPEG : SAMPLE_JPEG));
+    const encoder = jest.fn((_bytes, { maxDimension }) => (maxDimension > 1200 ? OVERSIZED_JPEG : SAMPLE_JPEG));
 
     expect(await encodePhoto(encoder)).toEqual(SAMPLE_JPEG);
-    expect(encoder.mock.calls.map(([, options]) => options.maxDimension)).toEqual([1600, 1600, 1280]);
+    expect(encoder.mock.calls.map(([, options]) => options.maxDimension)).toEqual([1600, 1600, 1600, 1200]);
   });
 
   it.each([

@@ -40,7 +40,7 @@ export function ReceiptCamera({ onConfirm }: { onConfirm(receipt: Uint8Array): P
       <Text variant="secondary" align="center">
         {t('capture.camera.checkPhoto')}
       </Text>
-      <Row>
+      <Row align="stretch">
         <Button
           flex={1}
           variant="tinted"
