@@ -6,16 +6,24 @@ import { GIT_DIRECTORY } from '../files/directories';
 export const LOCAL_BRANCH = 'main';
 export const HEAD_REF = `refs/heads/${LOCAL_BRANCH}`;
 
+export function getRefPath(ref: string): string {
+  return `${GIT_DIRECTORY}/${ref}`;
+}
+
 /** Resolves to undefined if the ref is missing or truncated. */
 export async function readRef(fileSystem: FileSystem, ref: string): Promise<string | undefined> {
-  const bytes = await fileSystem.readFile(`${GIT_DIRECTORY}/${ref}`);
+  const bytes = await fileSystem.readFile(getRefPath(ref));
   return bytes && /^[0-9a-f]{40}\b/.exec(decodeText(bytes))?.[0];
 }
 
+export function encodeRef(commitId: string): Uint8Array {
+  return encodeText(`${commitId}\n`);
+}
+
 export function writeRef(fileSystem: FileSystem, ref: string, commitId: string): Promise<void> {
-  return fileSystem.writeFile(`${GIT_DIRECTORY}/${ref}`, encodeText(`${commitId}\n`));
+  return fileSystem.writeFile(getRefPath(ref), encodeRef(commitId));
 }
 
 export function deleteRef(fileSystem: FileSystem, ref: string): Promise<void> {
-  return fileSystem.deletePath(`${GIT_DIRECTORY}/${ref}`);
+  return fileSystem.deletePath(getRefPath(ref));
 }

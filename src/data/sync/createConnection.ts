@@ -61,7 +61,7 @@ function restartHistory({ getAuthor, store }: SyncContext): Promise<void> {
     const snapshotId = await stageEditCommits(store, undefined, edits, details);
     if (headId) await archiveHistory(store.fileSystem, headId);
     if (snapshotId) await moveHead(snapshotId);
-    await updateRef(store.fileSystem, BASE_REF, undefined);
+    await updateRef(store, BASE_REF, undefined);
   });
 }
 

@@ -66,7 +66,7 @@ export async function fetchCommit(
   const { fileSystem } = store;
   // After a crash only REMOTE_REF may name the base, and it is about to change.
   const { baseId } = await history.readPendingHistory(await readHeadId(store));
-  await updateRef(fileSystem, BASE_REF, baseId);
+  await updateRef(store, BASE_REF, baseId);
 
   const knownCommitIds = [baseId, await readRef(fileSystem, REMOTE_REF)].filter((id) => id !== undefined);
   if (!knownCommitIds.includes(commitId)) {
@@ -82,5 +82,5 @@ export async function fetchCommit(
     if (!isUnpacked) await unpackTrees(store, baseId, commitId);
     await fetchBlobs(store, endpoint, await listFilteredRecordBlobs(store, baseId, commitId, objectIds));
   }
-  await updateRef(fileSystem, REMOTE_REF, commitId);
+  await updateRef(store, REMOTE_REF, commitId);
 }

@@ -1,5 +1,5 @@
 import { createYielder } from '../../domain/scheduling';
-import { type Commit, findCommit, readCommit } from '../git/commits';
+import { type Commit, findCommit } from '../git/commits';
 import { readRef } from '../git/refs';
 import type { Repository } from '../ledger/repository';
 import { BASE_REF, REMOTE_REF } from './syncRefs';
@@ -43,9 +43,9 @@ export function createLocalHistory({ fileSystem, objects }: Repository): LocalHi
     const yieldIfDue = createYielder();
     let id = headId;
     while (id !== undefined && !syncedIds.includes(id)) {
-      const commit = cachedCommits.get(id) ?? { id, ...(await readCommit(objects, id)) };
-      commits.push(commit);
-      id = commits.length < maxLength ? commit.parentIds[0] : undefined;
+      const commit: Commit | undefined = cachedCommits.get(id) ?? (await findCommit(objects, id));
+      if (commit) commits.push({ ...commit, id });
+      id = commits.length < maxLength ? commit?.parentIds[0] : undefined;
       await yieldIfDue();
     }
     cachedCommits = new Map(commits.map((commit) => [commit.id, commit]));

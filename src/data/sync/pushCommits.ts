@@ -38,7 +38,6 @@ export async function pushCommits(
   { baseId, commits }: PendingHistory,
   onProgress?: ProgressListener,
 ): Promise<void> {
-  const { cryptography, fileSystem } = repository;
   const batch = new Map<string, GitObject>();
   let batchByteCount = 0;
   let oldCommitId = baseId;
@@ -50,13 +49,13 @@ export async function pushCommits(
     }
     if (batchByteCount < PUSH_BATCH_BYTE_COUNT && index < commits.length - 1) continue;
 
-    const { packBytes } = await encodePack(cryptography, [...batch.values()]);
+    const { packBytes } = await encodePack(repository.cryptography, [...batch.values()]);
     batch.clear();
     batchByteCount = 0;
-    if (!oldCommitId) await updateRef(fileSystem, FIRST_PUSH_REF, commit.id);
+    if (!oldCommitId) await updateRef(repository, FIRST_PUSH_REF, commit.id);
     await uploadPack(endpoint, { branch, oldCommitId, newCommitId: commit.id, packBytes });
-    await recordSyncedCommit(fileSystem, commit.id);
-    await updateRef(fileSystem, FIRST_PUSH_REF, undefined);
+    await recordSyncedCommit(repository, commit.id);
+    await updateRef(repository, FIRST_PUSH_REF, undefined);
     oldCommitId = commit.id;
     onProgress?.({ completedCount: index + 1, totalCount: commits.length });
   }

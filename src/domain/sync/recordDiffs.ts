@@ -53,8 +53,10 @@ function collectUsedKeys(diffs: readonly RecordDiff[]): Set<string> {
   );
 }
 
-function isRemoval(diff: RecordDiff): boolean {
-  const { before, after } = diff;
+/** Returns whether `diff` deletes or archives an account or a category. */
+export function isRemoval(diff: RecordDiff): boolean {
+  const { kind, before, after } = diff;
+  if (kind !== 'account' && kind !== 'category') return false;
   return before && after ? isArchived(after) && !isArchived(before) : isDeletion(diff);
 }
 

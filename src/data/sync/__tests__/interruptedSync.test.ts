@@ -17,6 +17,8 @@ import { expectConsistentStorage } from '../../../../test/utils/expectConsistent
 import { interruptWrites } from '../../../../test/utils/interruptWrites';
 import { fileTransaction } from '../../../../test/utils/records';
 import { recoverLedger } from '../../../core/storage';
+import { getRefPath } from '../../git/refs';
+import { BASE_REF, REMOTE_REF } from '../syncRefs';
 
 jest.setTimeout(600_000);
 
@@ -74,6 +76,17 @@ describe('a sync that stops at any write', () => {
       await expectConsistentStorage(device);
     }
   });
+});
+
+it('keeps a pending deletion after a power cut truncated both sync refs', async () => {
+  const { remote, second, id } = await createHouseholdWithTransaction();
+  await removeRecord(second, 'transaction', id);
+  for (const ref of [BASE_REF, REMOTE_REF])
+    await second.adapters.fileSystem.writeFile(getRefPath(ref), new Uint8Array());
+
+  await syncDevices(await launchDevice(second.adapters));
+
+  expect(remote.listFiles('transactions')).toEqual([]);
 });
 
 describe('after a recovery snapshot', () => {

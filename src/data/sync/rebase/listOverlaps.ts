@@ -1,8 +1,16 @@
+import { validate as isUuid } from 'uuid';
+
 import { groupItems } from '../../../domain/collections';
 import { getRecordKind } from '../../../domain/records/paths';
-import { getRecordKey, listRemovalsInUse, listUnusedDefaults } from '../../../domain/sync/recordDiffs';
+import {
+  getRecordKey,
+  isRemoval,
+  listRemovalsInUse,
+  listUnusedDefaults,
+  type RecordDiff,
+} from '../../../domain/sync/recordDiffs';
 import type { PathChange } from '../../git/diffTrees';
-import type { RecordFileReader, RecordLocation } from './recordFileReader';
+import { getIdFromPath, type RecordFileReader, type RecordLocation } from './recordFileReader';
 
 /** A record for which neither side's change can simply be taken. */
 export interface Overlap extends RecordLocation {
@@ -18,6 +26,16 @@ function omitIdenticalWrites(changes: readonly PathChange[], otherChanges: reado
   return changes.filter(({ path, after }) => !after || after.blobId !== otherBlobIds.get(path));
 }
 
+/** A new file named by a UUID that this device did not touch matters only if it may use something removed here. */
+function omitUnrelatedAdditions(remoteChanges: PathChange[], localDiffs: readonly RecordDiff[]): PathChange[] {
+  if (localDiffs.some(isRemoval)) return remoteChanges;
+  const localIds = new Set(localDiffs.flatMap(({ id, paths }) => [id, ...paths.map(getIdFromPath)]));
+  return remoteChanges.filter(({ path, before }) => {
+    const id = getIdFromPath(path);
+    return before !== undefined || !isUuid(id) || localIds.has(id);
+  });
+}
+
 export async function listOverlaps(
   reader: RecordFileReader,
   localChanges: readonly PathChange[],
@@ -26,7 +44,7 @@ export async function listOverlaps(
 ): Promise<Overlap[]> {
   const distinctRemoteChanges = omitIdenticalWrites(remoteChanges, localChanges);
   const localDiffs = await reader.diffRecords(omitIdenticalWrites(localChanges, remoteChanges));
-  const remoteDiffs = await reader.diffRecords(distinctRemoteChanges);
+  const remoteDiffs = await reader.diffRecords(omitUnrelatedAdditions(distinctRemoteChanges, localDiffs));
   const remoteKeys = new Set(remoteDiffs.map(getRecordKey));
   const remotePaths = new Set(distinctRemoteChanges.map(({ path }) => path));
   const remoteKinds = new Set(remoteChanges.map(({ path }) => getRecordKind(path)));

@@ -69,7 +69,7 @@ export async function rebaseOntoRemote(
       if (remoteId) await updateRemoteAuthors(store, baseId, remoteId);
       await moveHead(newHeadId, onProgress);
     }
-    await recordSyncedCommit(fileSystem, remoteId);
+    await recordSyncedCommit(store, remoteId);
     await deleteResolvedConflicts(store);
     return undefined;
   });
