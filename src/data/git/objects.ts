@@ -1,8 +1,9 @@
-import { unzlibSync, zlibSync } from 'fflate';
+import { unzlibSync } from 'fflate';
 
 import type { Cryptography } from '../../domain/platform/device';
 import { concatBytes, decodeText, encodeText, toBuffer } from '../bytes';
 import { GIT_DIRECTORY } from '../files/directories';
+import { encodeStoredZlib } from './encodeStoredZlib';
 
 export type ObjectType = 'blob' | 'commit' | 'tag' | 'tree';
 
@@ -34,7 +35,7 @@ export function getLooseObjectPath(objectId: string): string {
 
 /** Uses zlib's stored blocks: a record fills one disk block either way, and a JPEG does not compress. */
 export function encodeLooseObject({ type, content }: GitObject): Uint8Array {
-  return zlibSync(addObjectHeader(type, content), { level: 0 });
+  return encodeStoredZlib(addObjectHeader(type, content));
 }
 
 /** The id is computed from the content, so it differs from the file's name if the file is corrupt. */

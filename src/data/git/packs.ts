@@ -1,11 +1,11 @@
 // Writes git's pack format and version 2 of its index, as described in gitformat-pack(5). No object is a delta.
 import { Buffer } from 'buffer';
 import { buf as computeCrc32 } from 'crc-32';
-import { zlibSync } from 'fflate';
 
 import type { Cryptography } from '../../domain/platform/device';
 import { createYielder } from '../../domain/scheduling';
 import { concatBytes, encodeText, toBuffer } from '../bytes';
+import { encodeStoredZlib } from './encodeStoredZlib';
 import type { GitObject } from './objects';
 
 const FORMAT_VERSION = 2;
@@ -76,26 +76,33 @@ export function getPackName(packBytes: Uint8Array): string {
 }
 
 /** Uses zlib's stored blocks, since deflating without a JIT takes longer than the bytes that it saves. */
-export async function encodePack(cryptography: Cryptography, objects: readonly GitObject[]): Promise<Pack> {
+export async function encodePackBytes(
+  cryptography: Cryptography,
+  objects: readonly GitObject[],
+  onEntry?: (id: string, offset: number, entryBytes: Uint8Array) => void,
+): Promise<Uint8Array> {
   const yieldIfDue = createYielder();
   const header = concatBytes([encodeText('PACK'), encodeIntegers([FORMAT_VERSION, objects.length])]);
   const chunks = [header];
-  const entries: PackEntry[] = [];
   let offset = header.length;
   for (const object of objects) {
-    const chunk = concatBytes([encodeEntryHeader(object), zlibSync(object.content, { level: 0 })]);
+    const chunk = concatBytes([encodeEntryHeader(object), encodeStoredZlib(object.content)]);
     chunks.push(chunk);
-    entries.push({ id: object.id, offset, crc32: computeCrc32(chunk) });
+    onEntry?.(object.id, offset, chunk);
     offset += chunk.length;
     await yieldIfDue();
   }
   const packBody = concatBytes(chunks);
-  const packChecksum = await cryptography.computeSha1(packBody);
-  const indexBody = encodeIndex(entries, packChecksum);
-  const packBytes = concatBytes([packBody, packChecksum]);
-  return {
-    name: getPackName(packBytes),
-    packBytes,
-    indexBytes: concatBytes([indexBody, await cryptography.computeSha1(indexBody)]),
-  };
+  return concatBytes([packBody, await cryptography.computeSha1(packBody)]);
+}
+
+/** Encodes a pack with its index, which a push does not need. */
+export async function encodePack(cryptography: Cryptography, objects: readonly GitObject[]): Promise<Pack> {
+  const entries: PackEntry[] = [];
+  const packBytes = await encodePackBytes(cryptography, objects, (id, offset, entryBytes) => {
+    entries.push({ id, offset, crc32: computeCrc32(entryBytes) });
+  });
+  const indexBody = encodeIndex(entries, packBytes.subarray(-SHA1_BYTE_COUNT));
+  const indexBytes = concatBytes([indexBody, await cryptography.computeSha1(indexBody)]);
+  return { name: getPackName(packBytes), packBytes, indexBytes };
 }

@@ -2,7 +2,7 @@ import { createYielder, type ProgressListener } from '../../domain/scheduling';
 import { readTreeId } from '../git/commits';
 import { listNewObjects } from '../git/listNewObjects';
 import type { GitObject } from '../git/objects';
-import { encodePack } from '../git/packs';
+import { encodePackBytes } from '../git/packs';
 import type { Endpoint } from '../git/remote/endpoint';
 import { uploadPack } from '../git/remote/uploadPack';
 import type { Repository } from '../ledger/repository';
@@ -49,7 +49,7 @@ export async function pushCommits(
     }
     if (batchByteCount < PUSH_BATCH_BYTE_COUNT && index < commits.length - 1) continue;
 
-    const { packBytes } = await encodePack(repository.cryptography, [...batch.values()]);
+    const packBytes = await encodePackBytes(repository.cryptography, [...batch.values()]);
     batch.clear();
     batchByteCount = 0;
     if (!oldCommitId) await updateRef(repository, FIRST_PUSH_REF, commit.id);
