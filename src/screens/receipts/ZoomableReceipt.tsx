@@ -35,5 +35,5 @@ export function ZoomableReceipt({ uri }: { uri: string }): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  frame: { flex: 1, minHeight: 220, overflow: 'hidden', borderRadius: RADII.lg, backgroundColor: colors.summary },
+  frame: { flex: 1, minHeight: 220, overflow: 'hidden', borderRadius: RADII.lg, backgroundColor: colors.inset },
 }));
