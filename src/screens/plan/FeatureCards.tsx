@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Icon, type IconName, Row, Stack, Text } from '../../components';
+import { useAsyncValue } from '../../hooks/useAsyncValue';
+import { useServices } from '../../hooks/useServices';
 import { type ColorName, createThemedStyles } from '../../theme';
 import { ReadingIllustration } from './ReadingIllustration';
 
@@ -28,6 +30,9 @@ function FeatureRow({ icon, text, iconColor, textColor }: FeatureRowProps): Reac
 export function PaidFeaturesCard({ hasExpired }: { hasExpired: boolean }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { value: reader } = useAsyncValue(useServices().hostedReader.fetchDescription, 'reader');
+  // A server without a model provider reads only photos, and must not sell voice.
+  const isVoiceRead = reader?.inputKinds.includes('voice') ?? true;
   return (
     <Card padding="xl" style={styles.hero}>
       <ReadingIllustration />
@@ -43,7 +48,7 @@ export function PaidFeaturesCard({ hasExpired }: { hasExpired: boolean }): React
       </Stack>
       <Stack gap="sm">
         <FeatureRow {...HERO_COLORS} icon="camera" text={t('plan.hero.receipts')} />
-        <FeatureRow {...HERO_COLORS} icon="mic" text={t('plan.hero.voice')} />
+        {isVoiceRead && <FeatureRow {...HERO_COLORS} icon="mic" text={t('plan.hero.voice')} />}
         <FeatureRow {...HERO_COLORS} icon="flash" text={t('plan.hero.noSetup')} />
       </Stack>
     </Card>

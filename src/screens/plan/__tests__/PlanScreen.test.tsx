@@ -1,7 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createBillingDevice } from '../../../../test/utils/billingDevices';
 import { buildEntitlement } from '../../../../test/utils/billingServer';
+import { createReaderDevice } from '../../../../test/utils/readerDevices';
+import { SAMPLE_DESCRIPTION } from '../../../../test/utils/readerServer';
 import { pressControl, renderApp } from '../../../../test/utils/renderApp';
 
 async function openPlanScreen({ entitlement, storeBehavior = 'completed' } = {}) {
@@ -27,6 +29,18 @@ it('shows the prices without registering the install', async () => {
   await screen.findByRole('radio', { name: 'Yearly, £29.99 a year, About £2.50 a month, Save 37%' });
 
   expect(server.listBodies('POST /installs')).toEqual([]);
+});
+
+it('does not promise voice if the server reads only photos', async () => {
+  const { adapters, server } = await createReaderDevice();
+  server.setReply('/reader', { body: { ...SAMPLE_DESCRIPTION, inputKinds: ['photo'] } });
+  await renderApp(adapters);
+  await pressControl('Settings');
+
+  await pressControl('See AI plans');
+
+  await screen.findByText('Skip the typing');
+  await waitFor(() => expect(screen.queryAllByText('Or just say what you spent').length).toBe(0));
 });
 
 it('loads the prices again once the store is back', async () => {
