@@ -57,7 +57,7 @@ export function ExportScreen({ navigation }: ScreenProps<'Export'>): ReactElemen
       {conflictCount > 0 && (
         <Banner
           message={t('backup.errors.conflictsOpen', { count: conflictCount })}
-          action={{ label: t('backup.export.settle'), onPress: () => navigation.navigate('Settings') }}
+          action={{ label: t('backup.export.settle'), onPress: () => navigation.navigate('Conflicts') }}
         />
       )}
       <EmptyState icon="share" title={t('backup.export.heading')} message={t('backup.export.message')} />
