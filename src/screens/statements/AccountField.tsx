@@ -42,7 +42,7 @@ export function AccountField({ label, accountId, isOnlySection, onChange }: Acco
   return (
     <>
       <FieldRow
-        icon="wallet-outline"
+        icon={isOnlySection ? 'wallet-outline' : undefined}
         label={label}
         value={options.find(({ value }) => value === accountId)?.label}
         isMissing={accountId === undefined}
