@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, EmptyState, Header, ListScreen, Row, Stack, Text, Tile } from '../../../components';
+import { Button, Card, EmptyState, Header, ListScreen, Row, Screen, Stack, Text, Tile } from '../../../components';
 import type { InvalidFile } from '../../../domain/ledger/ledger';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { createThemedStyles, HUES, RADII, SPACING } from '../../../theme';
