@@ -5,12 +5,14 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '../../components';
 import type { SyncState } from '../../domain/sync/status';
-import type { Tone } from '../../theme';
+import { SPACING, type Tone } from '../../theme';
 import { getSyncStateLabel, SYNC_STATE_TILES } from './syncStatusLabels';
 import { useSyncStatus } from './useSyncStatus';
 
 /** The gutters, the Ledger's title and the Settings button. A longer label takes a second line inside the chip. */
-const RESERVED_HEADER_WIDTH = 190;
+const RESERVED_HEADER_WIDTH = 178;
+/** On a narrower screen, the longest labels fit on one line only without the icon. */
+const MIN_WIDTH_FOR_ICON = 360;
 
 const TONES_BY_STATE: Partial<Record<SyncState, Tone>> = {
   question: 'warning',
@@ -25,14 +27,15 @@ export function SyncStatusChip(): ReactElement {
   const status = useSyncStatus();
   const { state } = status;
   const label = getSyncStateLabel(status, t);
-  const widthLimit = { flexShrink: 1, maxWidth: (width - RESERVED_HEADER_WIDTH) * fontScale };
+  const icon = status.isSyncing ? 'sync' : SYNC_STATE_TILES[state].icon;
+  const widthLimit = { flexShrink: 1, marginLeft: -SPACING.xs, maxWidth: (width - RESERVED_HEADER_WIDTH) * fontScale };
   return (
     <View style={widthLimit}>
       <Chip
         label={label}
         accessibilityLabel={t('sync.statusLabel', { status: label })}
         tone={TONES_BY_STATE[state]}
-        icon={status.isSyncing ? 'sync-outline' : `${SYNC_STATE_TILES[state].icon}-outline`}
+        icon={width < MIN_WIDTH_FOR_ICON ? undefined : `${icon}-outline`}
         iconColor={state === 'synced' ? 'positive' : undefined}
         onPress={() => navigation.navigate(state === 'conflict' ? 'Conflicts' : 'Sync')}
       />
