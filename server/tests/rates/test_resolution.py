@@ -6,7 +6,7 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from counterfoil.rates.calendars import iterate_dates, list_ecb_dates
-from counterfoil.rates.publications import Source
+from counterfoil.rates.publications import Source, index_publications
 from counterfoil.rates.resolution import GapReason, Rate, RateResolver
 from tests.rates.factories import TODAY, build_ecb_publication, build_monthly_publication
 
@@ -17,7 +17,7 @@ MONTHLY_JUNE = build_monthly_publication("2024-06", GBP="0.75", VND="27000", KMF
 
 
 def resolve_rate(pair, day, *publications):
-    resolver = RateResolver(*pair.split("/"), publications, TODAY)
+    resolver = RateResolver(*pair.split("/"), index_publications(publications).get, TODAY)
     return resolver.resolve_rate(date.fromisoformat(str(day)))
 
 

@@ -1,8 +1,12 @@
 from datetime import date
 
 import pytest
+from sqlalchemy import delete
 
+from counterfoil.database import db
 from counterfoil.rates.calendars import iterate_dates
+from counterfoil.rates.models import RatePublication
+from tests.assertions import assert_error
 from tests.rates.factories import (
     build_ecb_publication,
     build_monthly_publication,
@@ -56,6 +60,22 @@ def test_a_provisional_rate_is_cached_for_5_minutes(client):
     assert get_rate(client, day="2024-06-12").cache_control.max_age == 300
 
 
+def test_a_new_publication_replaces_a_provisional_rate_at_once(client):
+    get_rate(client, day="2024-06-12")
+
+    store_publications(build_ecb_publication("2024-06-12", GBP="0.82"))
+
+    assert get_rate(client, day="2024-06-12").json["value"] == "0.82"
+
+
+def test_a_final_rate_of_a_loaded_month_needs_no_query(client):
+    get_rate(client, day="2024-06-07")
+    db.session.execute(delete(RatePublication))
+    db.session.commit()
+
+    assert get_rate(client, day="2024-06-11").json["value"] == "0.81"
+
+
 @pytest.mark.parametrize(
     ("arguments", "status", "code"),
     [
@@ -72,7 +92,7 @@ def test_a_provisional_rate_is_cached_for_5_minutes(client):
 def test_an_error_names_its_cause(client, arguments, status, code):
     response = get_rate(client, **arguments)
 
-    assert (response.status_code, response.json["code"]) == (status, code)
+    assert_error(response, status, code)
 
 
 def test_a_series_merges_a_weekend_into_the_run_of_its_friday(client):
@@ -133,3 +153,9 @@ def test_requests_above_the_limit_are_refused(create_test_app, variable, path):
 
     assert accepted.status_code == 200
     assert (refused.json["code"], refused.headers["Retry-After"]) == ("rate_limited", "60")
+
+
+def test_rates_stay_available_in_a_redis_outage(create_test_app, closed_port):
+    client = create_test_app(REDIS_URL=f"redis://127.0.0.1:{closed_port}").test_client()
+
+    assert get_rate(client).status_code == 200

@@ -9,6 +9,7 @@ from counterfoil.api import Api
 from counterfoil.config import Environment, get_integer
 from counterfoil.extensions import get_celery
 from counterfoil.rates import commands, routes
+from counterfoil.rates.cache import PublicationCache
 from counterfoil.rates.clock import Clock, get_system_time
 from counterfoil.rates.publishers import HttpPublisherClient, PublisherClient
 from counterfoil.rates.tasks import run_scheduled_refresh
@@ -33,6 +34,7 @@ def init_app(
     )
     app.extensions["rates"] = collaborators.publisher_client or HttpPublisherClient()
     app.extensions["rates_clock"] = collaborators.clock or get_system_time
+    app.extensions["rates_cache"] = PublicationCache()
     routes.limiter.init_app(app)
     api.register_blueprint(routes.blueprint)
     app.cli.add_command(commands.group)

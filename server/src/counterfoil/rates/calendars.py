@@ -1,5 +1,6 @@
 """The dates on which the publishers issue rates."""
 
+from calendar import monthrange
 from collections.abc import Iterator
 from datetime import date, datetime, time, timedelta
 from functools import cache
@@ -19,6 +20,11 @@ ECB_EXCEPTIONAL_CLOSING_DATES = {date(1999, 12, 31), date(2001, 12, 31)}
 def iterate_dates(start_date: date, end_date: date) -> Iterator[date]:
     """Yield each date from `start_date` to `end_date`, inclusive."""
     return map(date.fromordinal, range(start_date.toordinal(), end_date.toordinal() + 1))
+
+
+def list_dates_of_month(day: date) -> list[date]:
+    _, day_count = monthrange(day.year, day.month)
+    return list(iterate_dates(day.replace(day=1), day.replace(day=day_count)))
 
 
 def list_ecb_dates(start_date: date, end_date: date) -> list[date]:

@@ -1,10 +1,11 @@
 """A publication is the set of rates that one publisher issued for one date."""
 
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 from enum import StrEnum
+from typing import TypeAlias
 
 EURO_START_DATE = date(1999, 1, 1)
 
@@ -21,6 +22,13 @@ class Publication:
     # The first day of the month for InforEuro.
     date: date
     units_per_euro: Mapping[str, Decimal]
+
+
+PublicationKey: TypeAlias = tuple[Source, date]
+
+
+def index_publications(publications: Iterable[Publication]) -> dict[PublicationKey, Publication]:
+    return {(publication.source, publication.date): publication for publication in publications}
 
 
 class MalformedFileError(Exception):

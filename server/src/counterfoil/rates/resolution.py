@@ -1,6 +1,6 @@
 """Selects the rate of a currency pair for a date and decides whether it is final."""
 
-from collections.abc import Iterable, Mapping
+from collections.abc import Callable, Mapping
 from dataclasses import dataclass, replace
 from datetime import date, timedelta
 from decimal import ROUND_HALF_UP, Context, Decimal
@@ -8,7 +8,7 @@ from enum import StrEnum
 
 from counterfoil.rates.calendars import list_ecb_dates
 from counterfoil.rates.pegs import get_pegged_rate
-from counterfoil.rates.publications import EURO_START_DATE, Publication, Source
+from counterfoil.rates.publications import EURO_START_DATE, Publication, PublicationKey, Source
 
 MAX_LOOKBACK = timedelta(days=7)
 MAX_LOOKAHEAD = timedelta(days=7)
@@ -32,15 +32,19 @@ class GapReason(StrEnum):
 
 
 class RateResolver:
-    """Resolves the rates of one pair from `publications`, with no I/O."""
+    """Resolves the rates of one pair from the publications that `find_publication` returns."""
 
     def __init__(
-        self, base: str, quote: str, publications: Iterable[Publication], today: date
+        self,
+        base: str,
+        quote: str,
+        find_publication: Callable[[PublicationKey], Publication | None],
+        today: date,
     ) -> None:
         self._base = base
         self._quote = quote
         self._today = today
-        self._publications = {(item.source, item.date): item for item in publications}
+        self._find_publication = find_publication
 
     def resolve_rate(self, day: date) -> Rate | GapReason:
         if self._base == self._quote:
@@ -65,7 +69,7 @@ class RateResolver:
         is_final = True
         for source in PUBLISHERS_BY_PRIORITY:
             for candidate_date in _list_candidate_dates(source, day):
-                publication = self._publications.get((source, candidate_date))
+                publication = self._find_publication((source, candidate_date))
                 if publication is None:
                     is_final = False
                 elif value := self._compute_value(day, publication.units_per_euro):

@@ -1,16 +1,17 @@
 import datetime
 from http import HTTPStatus
-from typing import TypeAlias
+from typing import TypeAlias, cast
 
 from babel.numbers import list_currencies
 from flask import Response, current_app
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
-from flask_smorest import Blueprint
 
+from counterfoil.api import Blueprint
 from counterfoil.errors import ApiError
+from counterfoil.rates.cache import PublicationCache
 from counterfoil.rates.clock import get_today
-from counterfoil.rates.resolution import GapReason, Rate
+from counterfoil.rates.resolution import GapReason, Rate, RateResolver
 from counterfoil.rates.schemas import (
     RateQuerySchema,
     RateSchema,
@@ -28,7 +29,8 @@ PROVISIONAL_CACHE_CONTROL = "public, max-age=300"
 blueprint = Blueprint("rates", __name__, description="Official exchange rates")
 # Unlike the application's limiter, this one adds no X-RateLimit headers: they describe one client
 # in a response that shared caches store, and they cost two more Redis round trips.
-limiter = Limiter(get_remote_address, headers_enabled=False)
+# While Redis is down it counts in each process, so that rates stay available.
+limiter = Limiter(get_remote_address, headers_enabled=False, in_memory_fallback_enabled=True)
 
 
 @blueprint.after_request
@@ -52,13 +54,14 @@ def get_rate(base: str, quote: str, date: datetime.date) -> BodyAndHeaders:
     `rate_unavailable` (404, the pair has no official rate on that date).
     """
     _require_known_currencies(base, quote)
-    [run] = load_series(base, quote, date, date, get_today())
-    if run.result is GapReason.PENDING:
+    cache = cast(PublicationCache, current_app.extensions["rates_cache"])
+    result = RateResolver(base, quote, cache.find_publication, get_today()).resolve_rate(date)
+    if result is GapReason.PENDING:
         raise ApiError(404, "rate_pending", f"{base}/{quote} has no rate for {date} yet.")
-    if run.result is GapReason.UNAVAILABLE:
+    if result is GapReason.UNAVAILABLE:
         raise ApiError(404, "rate_unavailable", f"{base}/{quote} has no official rate for {date}.")
-    body = {"base": base, "quote": quote, **_serialize_rate(run.result)}
-    return body, _build_cache_headers(run.result.is_final)
+    body = {"base": base, "quote": quote, **_serialize_rate(result)}
+    return body, _build_cache_headers(result.is_final)
 
 
 @blueprint.get("/rates/series")

@@ -5,9 +5,9 @@ from datetime import date
 from itertools import groupby
 
 from counterfoil.rates.calendars import iterate_dates
-from counterfoil.rates.publications import EURO_START_DATE
+from counterfoil.rates.publications import EURO_START_DATE, index_publications
 from counterfoil.rates.resolution import MAX_LOOKBACK, GapReason, Rate, RateResolver
-from counterfoil.rates.store import load_publications
+from counterfoil.rates.store import load_pair_publications
 
 
 @dataclass(frozen=True)
@@ -23,8 +23,8 @@ def load_series(base: str, quote: str, start_date: date, end_date: date, today: 
     """Return runs that cover each date from `start_date` to `end_date` exactly once."""
     # A future date resolves from today's publications.
     lookback_start = max(EURO_START_DATE, min(start_date, today)) - MAX_LOOKBACK
-    publications = load_publications(base, quote, lookback_start, end_date)
-    resolver = RateResolver(base, quote, publications, today)
+    publications = load_pair_publications(base, quote, lookback_start, end_date)
+    resolver = RateResolver(base, quote, index_publications(publications).get, today)
     runs = []
     for result, group in groupby(iterate_dates(start_date, end_date), resolver.resolve_rate):
         dates = list(group)

@@ -1,51 +1,39 @@
 """Reads and writes publications in PostgreSQL."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from datetime import date
 from decimal import Decimal
 
-from sqlalchemy import Text, and_, bindparam, or_, select
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from counterfoil.database import db
 from counterfoil.rates.models import RatePublication
 from counterfoil.rates.publications import EURO_START_DATE, MalformedFileError, Publication, Source
 
-# Built once, because every request for a rate runs it.
-PAIR_QUERY = select(
-    RatePublication.source,
-    RatePublication.effective_date,
-    RatePublication.units_per_euro[bindparam("base", type_=Text)].astext,
-    RatePublication.units_per_euro[bindparam("quote", type_=Text)].astext,
-).where(
-    or_(
-        RatePublication.effective_date.between(bindparam("start_date"), bindparam("end_date")),
-        and_(
-            RatePublication.effective_date == bindparam("start_month"),
-            RatePublication.source == Source.INFOREURO.value,
-        ),
+
+def load_publications(source: Source, dates: Sequence[date]) -> list[Publication]:
+    """Return the publications of `source` that are stored for any of `dates`."""
+    query = select(RatePublication.effective_date, RatePublication.units_per_euro).where(
+        RatePublication.source == source.value, RatePublication.effective_date.in_(dates)
     )
-)
+    return [_build_publication(source, day, rates) for day, rates in db.session.execute(query)]
 
 
-def load_publications(base: str, quote: str, start_date: date, end_date: date) -> list[Publication]:
+def load_pair_publications(
+    base: str, quote: str, start_date: date, end_date: date
+) -> list[Publication]:
     """Return the publications that cover the date range, with only `base` and `quote` in each."""
-    parameters = {
-        "base": base,
-        "quote": quote,
-        "start_date": start_date,
-        "start_month": start_date.replace(day=1),
-        "end_date": end_date,
-    }
-    # One statement needs no transaction, which would add two round trips.
-    with db.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
-        rows = connection.execute(PAIR_QUERY, parameters).all()
-    publications = []
-    for source, day, base_units, quote_units in rows:
-        pair = {base: base_units, quote: quote_units}
-        units_per_euro = {currency: Decimal(units) for currency, units in pair.items() if units}
-        publications.append(Publication(Source(source), day, units_per_euro))
-    return publications
+    query = select(
+        RatePublication.source,
+        RatePublication.effective_date,
+        RatePublication.units_per_euro[base].astext,
+        RatePublication.units_per_euro[quote].astext,
+    ).where(RatePublication.effective_date.between(start_date.replace(day=1), end_date))
+    return [
+        _build_publication(Source(source), day, {base: base_units, quote: quote_units})
+        for source, day, base_units, quote_units in db.session.execute(query)
+    ]
 
 
 def list_missing_dates(source: Source, expected_dates: Iterable[date]) -> list[date]:
@@ -75,6 +63,11 @@ def save_publications(publications: Sequence[Publication], today: date) -> int:
     inserted_count = len(db.session.execute(statement, rows).all())
     db.session.commit()
     return inserted_count
+
+
+def _build_publication(source: Source, day: date, rates: Mapping[str, str | None]) -> Publication:
+    units_per_euro = {currency: Decimal(units) for currency, units in rates.items() if units}
+    return Publication(source, day, units_per_euro)
 
 
 def _validate_publications(publications: Sequence[Publication], today: date) -> None:
