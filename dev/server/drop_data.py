@@ -1,33 +1,22 @@
-"""Delete the database and the Redis keys of a throw-away server. The browser harness runs it."""
+"""Deletes the database and the Redis keys of a browser test run or a benchmark."""
 
 import click
-from sqlalchemy import NullPool, create_engine, text
 
-from counterfoil.extensions import get_redis
-from counterfoil_dev.app import create_dev_app
+from counterfoil.config import parse_database_url
+from counterfoil_dev.app import get_dev_environment
+from counterfoil_dev.storage import delete_storage
 
-THROWAWAY_PREFIX = "counterfoil_browser_"
+TEMPORARY_PREFIXES = ("counterfoil_benchmark_", "counterfoil_browser_")
 
 
 @click.command()
 def drop_data() -> None:
-    app = create_dev_app()
-    url = app.config["SQLALCHEMY_DATABASE_URI"]
-    key_prefix = app.config["REDIS_KEY_PREFIX"]
-    for name in (url.database, key_prefix):
-        if not name.startswith(THROWAWAY_PREFIX):
-            raise click.ClickException(f"{name!r} does not start with {THROWAWAY_PREFIX!r}.")
-
-    engine = create_engine(
-        url.set(database="postgres"), isolation_level="AUTOCOMMIT", poolclass=NullPool
-    )
-    with engine.connect() as connection:
-        quoted_name = engine.dialect.identifier_preparer.quote(url.database)
-        connection.execute(text(f"DROP DATABASE IF EXISTS {quoted_name} WITH (FORCE)"))
-
-    redis_client = get_redis(app)
-    for key in redis_client.scan_iter(f"{key_prefix}:*", count=1000):
-        redis_client.delete(key)
+    environment = get_dev_environment()
+    database_name = parse_database_url(environment["DATABASE_URL"]).database or ""
+    for name in (database_name, environment["REDIS_KEY_PREFIX"]):
+        if not name.startswith(TEMPORARY_PREFIXES):
+            raise click.ClickException(f"{name!r} must start with one of {TEMPORARY_PREFIXES}.")
+    delete_storage(environment)
 
 
 if __name__ == "__main__":

@@ -6,12 +6,11 @@ from pathlib import Path
 
 import click
 import flask_migrate
-from flask import Flask
 from flask.cli import FlaskGroup
 
 from counterfoil.extensions import get_celery
-from counterfoil_dev.app import create_dev_app
-from counterfoil_dev.prerequisites import check_redis, ensure_database
+from counterfoil_dev.app import create_dev_app, get_dev_environment
+from counterfoil_dev.storage import ensure_storage
 
 DEV_SERVER_DIRECTORY = Path(__file__).resolve().parent
 GUNICORN_CONFIG_PATH = DEV_SERVER_DIRECTORY.parents[1] / "server" / "gunicorn.conf.py"
@@ -24,17 +23,11 @@ cli = FlaskGroup(
 )
 
 
-def create_checked_app() -> Flask:
-    app = create_dev_app()
-    ensure_database(app)
-    check_redis(app)
-    return app
-
-
 @cli.command("migrate", with_appcontext=False)
 def migrate_database() -> None:
     """Create the database if it is missing and apply the migrations."""
-    with create_checked_app().app_context():
+    ensure_storage(get_dev_environment())
+    with create_dev_app().app_context():
         flask_migrate.upgrade()
     click.echo("The database is up to date.")
 
@@ -44,7 +37,7 @@ def migrate_database() -> None:
 @click.option("--port", envvar="SERVER_PORT", default=5050, show_envvar=True)
 def run_server(host: str, port: int) -> None:
     """Serve HTTP and websockets with the production gunicorn configuration."""
-    create_checked_app()
+    ensure_storage(get_dev_environment())
     arguments = [
         f"--config={GUNICORN_CONFIG_PATH}",
         f"--pythonpath={DEV_SERVER_DIRECTORY}",
@@ -58,10 +51,13 @@ def run_server(host: str, port: int) -> None:
 @cli.command("worker", with_appcontext=False)
 def run_worker() -> None:
     """Run the Celery worker with its scheduler."""
-    celery = get_celery(create_checked_app())
+    ensure_storage(get_dev_environment())
+    celery = get_celery(create_dev_app())
     # Beat's in-memory scheduler leaves no schedule file behind.
     beat_options = ["--beat", "--scheduler=celery.beat:Scheduler"]
-    celery.worker_main(["--quiet", "worker", *beat_options, "--concurrency=2", "--loglevel=WARNING"])
+    celery.worker_main(
+        ["--quiet", "worker", *beat_options, "--concurrency=2", "--loglevel=WARNING"]
+    )
 
 
 if __name__ == "__main__":

@@ -40,7 +40,7 @@ def shrink_photo(path: Path) -> bytes:
 
 def read_photo(reader: Reader, content: bytes, hints: Hints) -> DraftFields:
     try:
-        fields = reader.read(decode_photo(content), hints, Deadline())
+        fields = reader.read_fields(decode_photo(content), hints, Deadline())
     except ReadingError as error:
         click.echo(f"{error.code}: {error.message}", err=True)
         fields = {}

@@ -10,15 +10,20 @@ from uuid import uuid4
 
 import flask_migrate
 import pytest
-import redis
 from flask.testing import FlaskClient
-from sqlalchemy import NullPool, create_engine, text
-from sqlalchemy.exc import DBAPIError
+from redis import Redis
 
 from counterfoil.app import Collaborators, create_app
+from counterfoil.billing import BillingCollaborators
 from counterfoil.config import parse_database_url
 from counterfoil.database import db
+from counterfoil_dev import storage
+from counterfoil_dev.billing.signing import Signer, generate_key_files
+from counterfoil_dev.billing.simulator import AppStoreSimulator, build_app_store_environment
+from tests.billing.drivers import PLAY_ENVIRONMENT
 from tests.factories import build_auth_headers, create_install
+from tests.fake_google import FakeGoogleAdapter, write_service_account_file
+from tests.loopback import run_server
 
 
 class IsolatedClient(FlaskClient):
@@ -35,45 +40,27 @@ def run_id():
 
 
 @pytest.fixture(scope="session")
-def database_url(run_id):
-    server_url = parse_database_url(os.environ.get("DATABASE_URL", "postgresql://"))
-    engine = create_engine(
-        server_url.set(database="postgres"), isolation_level="AUTOCOMMIT", poolclass=NullPool
-    )
-    try:
-        with engine.connect() as connection:
-            connection.execute(text(f"CREATE DATABASE {run_id}"))
-    except DBAPIError as error:
-        cause = str(error.orig).splitlines()[0]
-        pytest.exit(f"PostgreSQL is required: start it, or set DATABASE_URL ({cause})", 1)
-    yield server_url.set(database=run_id).render_as_string(hide_password=False)
-    with engine.connect() as connection:
-        connection.execute(text(f"DROP DATABASE {run_id} WITH (FORCE)"))
-
-
-@pytest.fixture(scope="session")
-def redis_url():
-    return os.environ.get("REDIS_URL", "redis://127.0.0.1:6379/0")
-
-
-@pytest.fixture(scope="session")
-def redis_client(redis_url):
-    with redis.Redis.from_url(redis_url) as client:
-        try:
-            client.ping()
-        except redis.RedisError as error:
-            pytest.exit(f"Redis is required: start it, or set REDIS_URL ({error})", 1)
-        yield client
-
-
-@pytest.fixture(scope="session")
-def base_environment(database_url, redis_url, run_id):
-    return {
-        "DATABASE_URL": database_url,
-        "REDIS_URL": redis_url,
+def base_environment(run_id):
+    variables = {**storage.DEFAULT_ENVIRONMENT, **os.environ}
+    database_url = parse_database_url(variables["DATABASE_URL"]).set(database=run_id)
+    environment = {
+        "DATABASE_URL": database_url.render_as_string(hide_password=False),
+        "REDIS_URL": variables["REDIS_URL"],
         "REDIS_KEY_PREFIX": run_id,
         "JWT_SECRET_KEY": "test-secret-of-at-least-32-characters",
     }
+    try:
+        storage.ensure_storage(environment)
+    except storage.MissingServiceError as error:
+        pytest.exit(error.message, 1)
+    yield environment
+    storage.delete_storage(environment)
+
+
+@pytest.fixture(scope="session")
+def redis_client(base_environment):
+    with Redis.from_url(base_environment["REDIS_URL"]) as client:
+        yield client
 
 
 @pytest.fixture(scope="session")
@@ -96,11 +83,11 @@ def collaborators():
 
 
 @pytest.fixture
-def create_test_app(environment, collaborators, migrated_engine, redis_client, run_id):
+def create_test_app(environment, collaborators, migrated_engine):
     """A factory whose keyword arguments override variables. Deletes all data after the test."""
     apps = []
 
-    def create(**variables):
+    def create_tracked_app(**variables):
         app = create_app({**environment, **variables}, collaborators)
         app.testing = True
         app.test_client_class = IsolatedClient
@@ -108,7 +95,7 @@ def create_test_app(environment, collaborators, migrated_engine, redis_client, r
         apps.append(app)
         return app
 
-    yield create
+    yield create_tracked_app
 
     for app in apps:
         with app.app_context():
@@ -116,8 +103,7 @@ def create_test_app(environment, collaborators, migrated_engine, redis_client, r
     with migrated_engine.begin() as connection:
         for table in reversed(db.metadata.sorted_tables):
             connection.execute(table.delete())
-    for key in redis_client.scan_iter(f"{run_id}:*", count=1000):
-        redis_client.delete(key)
+    storage.delete_redis_keys(environment)
 
 
 @pytest.fixture
@@ -131,6 +117,12 @@ def app(create_test_app):
 @pytest.fixture
 def client(app):
     return app.test_client()
+
+
+@pytest.fixture
+def server_url(app):
+    with run_server(app) as url:
+        yield url
 
 
 @pytest.fixture
@@ -149,3 +141,40 @@ def closed_port():
     with socket.socket() as reserved_socket:
         reserved_socket.bind(("127.0.0.1", 0))
         yield reserved_socket.getsockname()[1]
+
+
+@pytest.fixture(scope="session")
+def key_directory(tmp_path_factory):
+    directory = tmp_path_factory.mktemp("keys")
+    generate_key_files(directory)
+    return directory
+
+
+@pytest.fixture
+def store_variables(key_directory):
+    return {
+        **build_app_store_environment(key_directory),
+        **PLAY_ENVIRONMENT,
+        "GOOGLE_PLAY_KEY_FILE": write_service_account_file(key_directory),
+    }
+
+
+@pytest.fixture
+def simulator(key_directory, redis_client, run_id):
+    return AppStoreSimulator(Signer(key_directory), redis_client, run_id)
+
+
+@pytest.fixture
+def google_adapter():
+    return FakeGoogleAdapter()
+
+
+@pytest.fixture
+def store_collaborators(simulator, google_adapter):
+    return Collaborators(
+        billing=BillingCollaborators(
+            create_app_store_api=simulator.create_api,
+            check_certificate_revocation=False,
+            google_adapter=google_adapter,
+        )
+    )

@@ -8,7 +8,7 @@ from flask import current_app
 from counterfoil.extensions import get_celery
 
 
-def take_queued_tasks():
+def dequeue_tasks():
     """Remove the queued messages from Redis and return their task signatures."""
     celery = get_celery(current_app)
     messages = []
@@ -21,7 +21,7 @@ def take_queued_tasks():
 
 def run_queued_tasks():
     """Run tasks until the queue is empty. Retries run without their delay."""
-    while signatures := take_queued_tasks():
+    while signatures := dequeue_tasks():
         for signature in signatures:
             signature.apply().get()
 

@@ -1,6 +1,7 @@
 from flask import current_app
 
 from counterfoil.extensions import get_celery
+from tests.assertions import assert_error
 
 
 def test_task_runs_in_the_application_context(create_test_app):
@@ -23,4 +24,4 @@ def test_publishing_during_a_broker_outage_gives_503(create_test_app, closed_por
 
     response = app.test_client().get("/tasks")
 
-    assert (response.status_code, response.json["code"]) == (503, "broker_unavailable")
+    assert_error(response, 503, "broker_unavailable")

@@ -1,6 +1,7 @@
 from sqlalchemy import func, select
 
 from counterfoil.database import db
+from tests.assertions import assert_error
 
 
 def test_reports_both_services_up(client):
@@ -14,7 +15,7 @@ def test_reports_a_database_outage(create_test_app, closed_port):
 
     response = app.test_client().get("/health")
 
-    assert (response.status_code, response.json["code"]) == (503, "database_unavailable")
+    assert_error(response, 503, "database_unavailable")
 
 
 def test_reports_a_broker_outage(create_test_app, closed_port):
@@ -22,7 +23,7 @@ def test_reports_a_broker_outage(create_test_app, closed_port):
 
     response = app.test_client().get("/health")
 
-    assert (response.status_code, response.json["code"]) == (503, "broker_unavailable")
+    assert_error(response, 503, "broker_unavailable")
 
 
 def test_replaces_a_terminated_database_connection(client, migrated_engine):

@@ -55,7 +55,7 @@ class FakePublisherClient:
         return Publication(Source.INFOREURO, month, MONTHLY_RATES)
 
 
-def create_collaborators(environment: Environment) -> RatesCollaborators:
+def create_collaborators() -> RatesCollaborators:
     return RatesCollaborators(publisher_client=FakePublisherClient())
 
 

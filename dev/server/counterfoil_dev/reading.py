@@ -2,15 +2,11 @@
 
 from dataclasses import replace
 
-from flask import Flask
-
 from counterfoil.config import Environment
 from counterfoil.reading import ReadingCollaborators
 from counterfoil.reading.deadline import Deadline
 from counterfoil.reading.reader import Hints, Reader, ReaderInput, UnvalidatedFields
 from counterfoil.reading.settings import create_reader
-
-DEFAULT_ENVIRONMENT: Environment = {}
 
 FIXED_FIELDS_BY_INPUT_KIND = {
     "voice": {"amount": "-4.20", "currency": "GBP", "payee": "Harbour Coffee"},
@@ -25,17 +21,13 @@ class FakeFallbackReader:
         self.description = replace(real_reader.description, input_kinds=("photo", "voice", "text"))
         self._real_reader = real_reader
 
-    def read(
+    def read_fields(
         self, reader_input: ReaderInput, hints: Hints, deadline: Deadline
     ) -> UnvalidatedFields:
         if reader_input.kind in self._real_reader.description.input_kinds:
-            return self._real_reader.read(reader_input, hints, deadline)
+            return self._real_reader.read_fields(reader_input, hints, deadline)
         return {**FIXED_FIELDS_BY_INPUT_KIND[reader_input.kind], "date": hints.today.isoformat()}
 
 
 def create_collaborators(environment: Environment) -> ReadingCollaborators:
     return ReadingCollaborators(reader=FakeFallbackReader(create_reader(environment)))
-
-
-def init_app(app: Flask) -> None:
-    """Reading has no development-only route or command."""

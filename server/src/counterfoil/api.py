@@ -1,13 +1,17 @@
 """The flask-smorest API, which validates requests and builds the OpenAPI document."""
 
-from typing import cast
+from typing import Any, cast
 
 import flask_smorest
-from flask import Flask
+from flask import Flask, Request
+from marshmallow import Schema
+from webargs.flaskparser import FlaskParser
+from werkzeug.exceptions import BadRequest
 
 from counterfoil import errors
 
 INSTALL_TOKEN_SCHEME = "installToken"
+PUBSUB_TOKEN_SCHEME = "pubSubToken"
 
 DESCRIPTION = (
     "Every failed request has an `Error` body. Codes that any route can return: "
@@ -23,12 +27,28 @@ class Api(flask_smorest.Api):  # type: ignore[misc]  # flask-smorest has no type
     ERROR_SCHEMA = errors.ErrorSchema
 
 
+class RequestParser(FlaskParser):
+    def load_json(self, req: Request, schema: Schema) -> Any:
+        try:
+            return super().load_json(req, schema)
+        except (RecursionError, ValueError) as error:
+            # webargs handles only syntax errors, not the limits of Python's JSON decoder.
+            raise BadRequest(
+                "The JSON body is nested too deeply or has too long a number."
+            ) from error
+
+
+class Blueprint(flask_smorest.Blueprint):  # type: ignore[misc]
+    ARGUMENTS_PARSER = RequestParser()
+
+
 def create_api(app: Flask) -> Api:
     app.config.update(API_TITLE="Counterfoil", API_VERSION="1", OPENAPI_VERSION="3.1.0")
     api = Api(app, spec_kwargs={"info": {"description": DESCRIPTION}})
-    api.spec.components.security_scheme(
-        INSTALL_TOKEN_SCHEME, {"type": "http", "scheme": "bearer", "bearerFormat": "JWT"}
-    )
+    for name in (INSTALL_TOKEN_SCHEME, PUBSUB_TOKEN_SCHEME):
+        api.spec.components.security_scheme(
+            name, {"type": "http", "scheme": "bearer", "bearerFormat": "JWT"}
+        )
     # Replaces the error handler that flask-smorest has just registered.
     errors.init_app(app)
     app.extensions["api"] = api

@@ -9,6 +9,12 @@ from flask import Flask, Response, current_app, jsonify
 from marshmallow import Schema, fields
 from werkzeug.exceptions import HTTPException
 
+DATABASE_OUTAGE_ERRORS = (sqlalchemy.exc.OperationalError, sqlalchemy.exc.TimeoutError)
+BROKER_OUTAGE_ERRORS = (
+    redis.ConnectionError,
+    redis.TimeoutError,
+    kombu.exceptions.OperationalError,
+)
 ERROR_CODES_BY_STATUS = {
     400: "bad_request",
     401: "unauthorized",
@@ -60,11 +66,10 @@ def init_app(app: Flask) -> None:
     app.register_error_handler(ApiError, _handle_api_error)
     # Flask logs an unhandled exception and passes it to this handler as a 500.
     app.register_error_handler(HTTPException, _handle_http_exception)
-    app.register_error_handler(sqlalchemy.exc.OperationalError, _handle_database_outage)
-    app.register_error_handler(sqlalchemy.exc.TimeoutError, _handle_database_outage)
-    app.register_error_handler(redis.ConnectionError, _handle_broker_outage)
-    app.register_error_handler(redis.TimeoutError, _handle_broker_outage)
-    app.register_error_handler(kombu.exceptions.OperationalError, _handle_broker_outage)
+    for database_error in DATABASE_OUTAGE_ERRORS:
+        app.register_error_handler(database_error, _handle_database_outage)
+    for broker_error in BROKER_OUTAGE_ERRORS:
+        app.register_error_handler(broker_error, _handle_broker_outage)
 
 
 def _handle_api_error(error: ApiError) -> Response:

@@ -1,10 +1,10 @@
 """The health check."""
 
 from flask import current_app
-from flask_smorest import Blueprint
 from marshmallow import Schema, fields, validate
 from sqlalchemy import select
 
+from counterfoil.api import Blueprint
 from counterfoil.database import db
 from counterfoil.extensions import get_redis
 

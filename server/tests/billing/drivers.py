@@ -28,10 +28,6 @@ ACKNOWLEDGE_URL = (
 )
 
 
-def get_error(response):
-    return response.status_code, response.json["code"]
-
-
 def get_time(days_from_now):
     return datetime.now(UTC) + timedelta(days=days_from_now)
 

@@ -7,8 +7,8 @@ from counterfoil.billing.products import YEARLY_PRODUCT_ID
 from counterfoil_dev.billing.records import build_record
 from counterfoil_dev.billing.signing import get_timestamp
 from counterfoil_dev.billing.simulator import AppStoreSimulator
-from tests.billing.drivers import get_error
-from tests.task_queue import run_queued_tasks, take_queued_tasks
+from tests.assertions import assert_error
+from tests.task_queue import dequeue_tasks, run_queued_tasks
 
 
 @pytest.fixture(autouse=True)
@@ -21,8 +21,8 @@ def parse_timestamp(iso_time):
 
 
 def assert_rejected(response, device):
-    assert get_error(response) == (401, "notification_invalid")
-    assert take_queued_tasks() == []
+    assert_error(response, 401, "notification_invalid")
+    assert dequeue_tasks() == []
     assert device.get_plan_and_status() == ("monthly", "active")
 
 
@@ -133,7 +133,7 @@ def test_duplicate_is_acknowledged_and_queued_once(app_store, simulator):
     body = simulator.sign_notification(build_record("cancelled"))
 
     assert [app_store.post_body(body).status_code for _ in range(2)] == [204, 204]
-    assert len(take_queued_tasks()) == 1
+    assert len(dequeue_tasks()) == 1
 
 
 @pytest.mark.parametrize("delivery_order", list(permutations(range(3))), ids=str)

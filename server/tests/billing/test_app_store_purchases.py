@@ -3,7 +3,7 @@ import pytest
 from counterfoil_dev.billing.records import build_record
 from counterfoil_dev.billing.signing import get_timestamp
 from counterfoil_dev.billing.simulator import build_json_response
-from tests.billing.drivers import get_error
+from tests.assertions import assert_error
 
 
 @pytest.mark.parametrize("store_environment", ["Production", "Sandbox"])
@@ -30,7 +30,7 @@ def test_transaction_of_another_app_or_environment_grants_nothing(app_store, dev
 
     response = app_store.buy_subscription(device, record)
 
-    assert get_error(response) == (422, "purchase_invalid")
+    assert_error(response, 422, "purchase_invalid")
     assert device.get_plan_and_status() == ("free", "active")
 
 
@@ -40,7 +40,7 @@ def test_forged_transaction_cannot_claim_a_real_subscription(simulator, untruste
 
     response = device.post_purchase("app_store", untrusted_signer.sign_payload(record.transaction))
 
-    assert get_error(response) == (422, "purchase_invalid")
+    assert_error(response, 422, "purchase_invalid")
 
 
 def test_transaction_signed_before_a_refund_grants_nothing(simulator, device):
@@ -71,4 +71,4 @@ def test_api_error_is_final_or_retryable(
     error = {"errorCode": error_code, "errorMessage": "Failed."}
     simulator.handle_status_request = lambda url: build_json_response(status, error)
 
-    assert get_error(app_store.buy_subscription(device, build_record("monthly"))) == expected
+    assert_error(app_store.buy_subscription(device, build_record("monthly")), *expected)

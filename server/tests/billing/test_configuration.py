@@ -1,7 +1,7 @@
 import pytest
 
 from counterfoil.config import ConfigurationError
-from tests.billing.drivers import get_error
+from tests.assertions import assert_error
 
 
 @pytest.mark.parametrize(
@@ -29,12 +29,12 @@ class TestWithoutStores:
 
     @pytest.mark.parametrize("store", ["app_store", "google_play"])
     def test_refuses_a_purchase(self, device, store):
-        assert get_error(device.post_purchase(store, "token")) == (503, "store_not_configured")
+        assert_error(device.post_purchase(store, "token"), 503, "store_not_configured")
 
     def test_refuses_an_app_store_notification(self, app_store):
         response = app_store.post_body({"signedPayload": "a.b.c"})
 
-        assert get_error(response) == (503, "store_not_configured")
+        assert_error(response, 503, "store_not_configured")
 
     def test_refuses_a_google_play_notification(self, google_play):
-        assert get_error(google_play.post_message({})) == (503, "store_not_configured")
+        assert_error(google_play.post_message({}), 503, "store_not_configured")

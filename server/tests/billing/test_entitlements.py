@@ -10,7 +10,7 @@ from counterfoil.billing.entitlements import (
 )
 from counterfoil.billing.models import SubscriptionState
 from counterfoil.billing.products import YEARLY_PRODUCT_ID, Plan
-from tests.billing.drivers import get_error
+from tests.assertions import assert_error
 from tests.billing.factories import build_subscription, create_subscription
 
 NOW = datetime(2027, 3, 1, tzinfo=UTC)
@@ -36,7 +36,7 @@ def test_new_install_is_free(device):
 
 
 def test_entitlement_requires_an_install_token(client):
-    assert get_error(client.get("/entitlement")) == (401, "token_missing")
+    assert_error(client.get("/entitlement"), 401, "token_missing")
 
 
 def test_install_cannot_read_the_entitlement_of_another(client, device, install):

@@ -4,16 +4,16 @@ import pytest
 import requests
 
 from counterfoil.billing.products import YEARLY_PRODUCT_ID
+from tests.assertions import assert_error
 from tests.billing.drivers import (
     ACKNOWLEDGE_URL,
     PLAY_TOKEN,
     Device,
     build_line_item,
     build_play_purchase,
-    get_error,
 )
 from tests.fake_google import CERTIFICATES_URL
-from tests.task_queue import run_queued_tasks, take_queued_tasks
+from tests.task_queue import dequeue_tasks, run_queued_tasks
 
 
 @pytest.fixture(autouse=True)
@@ -45,14 +45,14 @@ def test_duplicate_is_queued_once(google_play):
     for _ in range(2):
         google_play.send_notification(build_play_purchase(), message_id="1")
 
-    assert len(take_queued_tasks()) == 1
+    assert len(dequeue_tasks()) == 1
 
 
 def test_reversed_processing_gives_the_newest_state(google_play, device):
     google_play.send_notification(build_play_purchase("IN_GRACE_PERIOD"))
     google_play.send_notification(build_play_purchase("ON_HOLD"))
 
-    for signature in reversed(take_queued_tasks()):
+    for signature in reversed(dequeue_tasks()):
         signature.apply().get()
 
     assert device.get_plan_and_status() == ("monthly", "on_hold")
@@ -131,8 +131,8 @@ def test_token_chain_delivered_out_of_order_ends_at_its_head(google_play, device
 def test_rejects_a_wrong_identity_token(google_play, token_options):
     response = google_play.send_notification(build_yearly_purchase(), **token_options)
 
-    assert get_error(response) == (401, "notification_invalid")
-    assert take_queued_tasks() == []
+    assert_error(response, 401, "notification_invalid")
+    assert dequeue_tasks() == []
 
 
 @pytest.mark.parametrize("headers", [{}, {"Authorization": "Bearer a.b.c"}])
@@ -154,7 +154,7 @@ def test_tolerates_clock_skew(google_play):
 )
 def test_acknowledges_and_ignores_an_unusable_message(google_play, fields):
     assert google_play.post_message(fields).status_code == 204
-    assert take_queued_tasks() == []
+    assert dequeue_tasks() == []
 
 
 @pytest.mark.parametrize("body", [[], {}, {"message": {"data": "not base64"}}])
@@ -173,4 +173,4 @@ def test_downloads_the_certificates_once(google_play, google_adapter):
 def test_requests_redelivery_without_the_certificates(google_play, google_adapter, failure):
     google_adapter.set_responses(CERTIFICATES_URL, failure)
 
-    assert get_error(google_play.post_message({})) == (503, "store_unavailable")
+    assert_error(google_play.post_message({}), 503, "store_unavailable")

@@ -2,13 +2,13 @@ import pytest
 import requests
 
 from counterfoil.billing.products import YEARLY_PRODUCT_ID
+from tests.assertions import assert_error
 from tests.billing.drivers import (
     ACKNOWLEDGE_URL,
     FETCH_URL,
     PLAY_TOKEN,
     build_line_item,
     build_play_purchase,
-    get_error,
 )
 from tests.fake_google import ACCESS_TOKEN
 
@@ -62,7 +62,7 @@ def test_deferred_replacement_is_a_pending_plan(google_play, device):
     ],
 )
 def test_unpaid_or_unknown_product_grants_nothing(google_play, device, purchase, expected):
-    assert get_error(google_play.buy_subscription(device, purchase)) == expected
+    assert_error(google_play.buy_subscription(device, purchase), *expected)
     assert device.get_plan_and_status() == ("free", "active")
 
 
@@ -79,7 +79,7 @@ def test_unpaid_or_unknown_product_grants_nothing(google_play, device, purchase,
 def test_api_error_is_final_or_retryable(google_adapter, device, api_response, expected):
     google_adapter.set_responses(FETCH_URL, api_response)
 
-    assert get_error(device.post_purchase("google_play", PLAY_TOKEN)) == expected
+    assert_error(device.post_purchase("google_play", PLAY_TOKEN), *expected)
 
 
 def test_fetch_is_authorized_for_the_publisher_scope(google_play, google_adapter, device):

@@ -9,14 +9,14 @@ from counterfoil.billing.models import InboxEntry
 from counterfoil.billing.stores import StoreUnavailableError
 from counterfoil.database import db
 from counterfoil.extensions import get_celery
+from tests.assertions import assert_error
 from tests.billing.drivers import (
     FETCH_URL,
     PLAY_TOKEN,
     GooglePlayDriver,
     build_play_purchase,
-    get_error,
 )
-from tests.task_queue import run_queued_tasks, run_scheduled_task, take_queued_tasks
+from tests.task_queue import dequeue_tasks, run_queued_tasks, run_scheduled_task
 
 ON_HOLD_PURCHASE = build_play_purchase("ON_HOLD")
 
@@ -57,12 +57,12 @@ def test_notification_survives_a_redis_outage(notify_during_outage, closed_port,
 def test_notification_is_not_acknowledged_in_a_database_outage(notify_during_outage, closed_port):
     response = notify_during_outage(DATABASE_URL=f"postgresql://127.0.0.1:{closed_port}/none")
 
-    assert get_error(response) == (503, "database_unavailable")
+    assert_error(response, 503, "database_unavailable")
 
 
 def test_notification_survives_a_worker_that_dies_with_its_message(google_play, device):
     google_play.send_notification(ON_HOLD_PURCHASE)
-    take_queued_tasks()
+    dequeue_tasks()
 
     requeue_after_timeout()
 

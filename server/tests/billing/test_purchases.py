@@ -6,7 +6,8 @@ from counterfoil.billing.purchases import NEW_LINK_LIMIT
 from counterfoil.billing.subscriptions import MAX_INSTALLS_PER_SUBSCRIPTION
 from counterfoil.database import db
 from counterfoil_dev.billing.records import build_record
-from tests.billing.drivers import Device, get_error
+from tests.assertions import assert_error
+from tests.billing.drivers import Device
 
 
 @pytest.fixture
@@ -53,7 +54,7 @@ def test_new_installs_of_one_purchase_are_rate_limited(link_devices, app_store, 
 
     response = app_store.buy_subscription(device, build_record("monthly"))
 
-    assert get_error(response) == (429, "rate_limited")
+    assert_error(response, 429, "rate_limited")
 
 
 def test_restoring_an_expired_purchase_keeps_the_active_one(app_store, device):
@@ -77,11 +78,11 @@ def test_deleting_an_install_keeps_the_subscription_of_the_others(client, link_d
     ids=len,
 )
 def test_rejects_an_invalid_body(device, store, token):
-    assert get_error(device.post_purchase(store, token)) == (422, "validation_failed")
+    assert_error(device.post_purchase(store, token), 422, "validation_failed")
 
 
 @pytest.mark.parametrize("store", ["app_store", "google_play"])
 @pytest.mark.parametrize("token", ["..", "a/b?c", "a\x00", "\ud800"], ids=ascii)
 def test_rejects_a_malformed_token_without_calling_google(device, google_adapter, store, token):
-    assert get_error(device.post_purchase(store, token)) == (422, "purchase_invalid")
+    assert_error(device.post_purchase(store, token), 422, "purchase_invalid")
     assert google_adapter.requests == []

@@ -14,7 +14,7 @@ from tests.billing.drivers import (
     get_time,
 )
 from tests.billing.factories import build_subscription, create_subscription
-from tests.task_queue import run_scheduled_task, take_queued_tasks
+from tests.task_queue import dequeue_tasks, run_scheduled_task
 
 AN_HOUR_AGO = get_time(-1 / 24)
 TWO_DAYS_AGO = get_time(-2)
@@ -89,7 +89,7 @@ def test_notification_overtakes_a_queued_reconciliation(google_play, device):
 
     google_play.send_notification(build_play_purchase())
 
-    task_names = [signature.task for signature in take_queued_tasks()]
+    task_names = [signature.task for signature in dequeue_tasks()]
     assert task_names == [process_notification.name, reconcile_subscription.name]
 
 

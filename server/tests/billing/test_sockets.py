@@ -2,11 +2,9 @@
 
 import time
 from queue import Queue
-from threading import Thread
 
 import pytest
 import socketio
-from werkzeug.serving import make_server
 
 from counterfoil.billing.subscriptions import MAX_INSTALLS_PER_SUBSCRIPTION
 from counterfoil.extensions import get_socketio
@@ -14,17 +12,10 @@ from counterfoil.installs.auth import create_install_token
 from counterfoil_dev.billing.records import build_record
 from tests.billing.drivers import Device, get_time
 from tests.billing.factories import create_subscription
+from tests.loopback import run_server
 from tests.task_queue import run_queued_tasks, run_scheduled_task
 
 TIMEOUT_SECONDS = 10
-
-
-@pytest.fixture
-def server_url(app):
-    server = make_server("127.0.0.1", 0, app, threaded=True)
-    Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
-    yield f"http://127.0.0.1:{server.port}"
-    server.shutdown()
 
 
 @pytest.fixture
@@ -34,7 +25,7 @@ def connect_socket(server_url, redis_client, run_id):
     def get_subscriber_count():
         return redis_client.pubsub_numsub(f"{run_id}:socketio")[0][1]
 
-    def connect(device, **auth_fields):
+    def connect_device(device, **auth_fields):
         initial_count = get_subscriber_count()
         auth = {"token": create_install_token(device.install), **auth_fields}
         socket_client.connect(server_url, auth=auth, transports=["websocket"])
@@ -42,7 +33,7 @@ def connect_socket(server_url, redis_client, run_id):
         wait_until(lambda: get_subscriber_count() > initial_count)
         return socket_client
 
-    yield connect
+    yield connect_device
     abort_connection(socket_client.client)
 
 
@@ -100,6 +91,19 @@ def test_install_cannot_subscribe_to_another(app, client, app_store, device, con
     get_socketio(app).emit("sentinel")
 
     assert socket_client.receive(TIMEOUT_SECONDS) == ["sentinel"]
+
+
+def test_accepts_a_valid_token_in_a_database_outage(create_test_app, closed_port, install):
+    app = create_test_app(DATABASE_URL=f"postgresql://127.0.0.1:{closed_port}/none")
+    auth = {"token": create_install_token(install)}
+    socket_client = socketio.SimpleClient(reconnection=False)
+
+    with run_server(app) as server_url:
+        socket_client.connect(server_url, auth=auth, transports=["websocket"])
+        is_connected = socket_client.client.connected
+        abort_connection(socket_client.client)
+
+    assert is_connected
 
 
 @pytest.mark.parametrize(

@@ -4,15 +4,16 @@ import jwt
 import pytest
 
 from counterfoil.database import db
-from counterfoil.installs.auth import authenticate_install, create_install_token
+from counterfoil.installs.auth import require_install
 from counterfoil.installs.models import get_utc_date
+from tests.assertions import assert_error
 from tests.factories import create_install
 
 
 def assert_unauthorized(client, headers, expected_code):
     response = client.delete("/installs/me", headers=headers)
 
-    assert (response.status_code, response.json["code"]) == (401, expected_code)
+    assert_error(response, 401, expected_code)
 
 
 @pytest.mark.parametrize("headers", [{}, {"Authorization": "Bearer"}, {"Authorization": "Token a"}])
@@ -43,7 +44,7 @@ def test_authentication_updates_the_last_seen_date(app):
     start_date = get_utc_date()
     install = create_install(last_seen_on=date(2020, 1, 1))
 
-    authenticate_install(create_install_token(install))
+    require_install(install.id)
 
     db.session.refresh(install)
     assert install.last_seen_on >= start_date

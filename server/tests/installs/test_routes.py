@@ -1,8 +1,9 @@
 from sqlalchemy import select
 
 from counterfoil.database import db
-from counterfoil.installs.auth import authenticate_install
+from counterfoil.installs.auth import decode_install_id, require_install
 from counterfoil.installs.models import Install
+from tests.assertions import assert_error
 from tests.factories import create_install
 
 
@@ -14,7 +15,7 @@ def test_created_token_identifies_the_install(app):
     response = post_install(app)
 
     assert response.status_code == 201
-    assert str(authenticate_install(response.json["token"]).id) == response.json["id"]
+    assert str(require_install(decode_install_id(response.json["token"])).id) == response.json["id"]
 
 
 def test_creation_is_rate_limited(create_test_app):
@@ -23,7 +24,7 @@ def test_creation_is_rate_limited(create_test_app):
 
     response = post_install(app)
 
-    assert (response.status_code, response.json["code"]) == (429, "rate_limited")
+    assert_error(response, 429, "rate_limited")
     assert int(response.headers["Retry-After"]) > 0
 
 
@@ -44,7 +45,7 @@ def test_rate_limit_uses_the_forwarded_address_behind_a_proxy(create_test_app):
 def test_creation_during_a_broker_outage_gives_503(create_test_app, closed_port):
     response = post_install(create_test_app(REDIS_URL=f"redis://127.0.0.1:{closed_port}"))
 
-    assert (response.status_code, response.json["code"]) == (503, "broker_unavailable")
+    assert_error(response, 503, "broker_unavailable")
 
 
 def test_deletion_removes_only_the_current_install(client, auth_headers):

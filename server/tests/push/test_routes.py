@@ -4,7 +4,7 @@ from sqlalchemy import select
 from counterfoil.database import db
 from counterfoil.push.models import PushToken
 from counterfoil.push.tasks import queue_silent_pushes
-from tests.task_queue import take_queued_tasks
+from tests.task_queue import dequeue_tasks
 
 
 def put_token(client, headers, token):
@@ -45,4 +45,4 @@ def test_no_push_is_queued_for_an_unconfigured_service(client, install, auth_hea
 
     queue_silent_pushes([install.id], "sample")
 
-    assert take_queued_tasks() == []
+    assert dequeue_tasks() == []

@@ -1,5 +1,3 @@
-from contextlib import closing
-
 import pytest
 
 from tests.billing.factories import create_subscription
@@ -8,7 +6,7 @@ from tests.reading.fake_provider import FakeProvider
 
 @pytest.fixture
 def provider():
-    with closing(FakeProvider()) as provider:
+    with FakeProvider().serve_requests() as provider:
         yield provider
 
 
@@ -43,8 +41,8 @@ def subscription(install):
 
 @pytest.fixture
 def post_read(client, auth_headers):
-    def post(body=b"12.50 at Corner Shop", content_type="text/plain", headers=None):
+    def send_request(body=b"12.50 at Corner Shop", content_type="text/plain", headers=None):
         all_headers = {**auth_headers, "X-Client-Date": "2026-06-15", **(headers or {})}
         return client.post("/read", data=body, content_type=content_type, headers=all_headers)
 
-    return post
+    return send_request

@@ -2,10 +2,11 @@
 
 import json
 import threading
+from contextlib import contextmanager
 
 from werkzeug import Request, Response
-from werkzeug.serving import make_server
 
+from tests.loopback import run_server
 from tests.reading.factories import build_completion
 
 CHAT_PATH = "/v1/chat/completions"
@@ -17,15 +18,15 @@ class FakeProvider:
         self.requests = []
         self._responses_by_path = {}
         self._closed = threading.Event()
-        self._server = make_server("127.0.0.1", 0, self._handle_request, threaded=True)
-        self.url = f"http://127.0.0.1:{self._server.server_port}/v1"
         self.set_response(build_completion())
         self.set_response({"text": "Twelve fifty at Corner Shop"}, path=TRANSCRIPTION_PATH)
-        threading.Thread(target=self._server.serve_forever, args=(0.01,)).start()
 
-    def close(self):
-        self._closed.set()
-        self._server.shutdown()
+    @contextmanager
+    def serve_requests(self):
+        with run_server(self._handle_request) as server_url:
+            self.url = f"{server_url}/v1"
+            yield self
+            self._closed.set()
 
     def set_response(self, body, status=200, path=CHAT_PATH, headers=None):
         content = json.dumps(body) if isinstance(body, dict) else body

@@ -3,12 +3,24 @@ from datetime import UTC, datetime, timedelta
 import pytest
 
 from counterfoil.billing.models import SubscriptionState
+from counterfoil.billing.subscriptions import link_install
+from counterfoil.database import db
 from counterfoil.reading.quota import reserve_read
+from tests.assertions import assert_error
 from tests.billing.factories import create_subscription
 from tests.factories import build_auth_headers, create_install
-from tests.reading.assertions import assert_error
 
 with_quota_of_one = pytest.mark.parametrize("variables", [{"READING_DAILY_QUOTA": "1"}])
+with_rate_limit_of_one = pytest.mark.parametrize("variables", [{"READING_REQUESTS_PER_HOUR": "1"}])
+
+
+@pytest.fixture
+def linked_install_headers(subscription):
+    """The headers of a second install of `subscription`."""
+    linked_install = create_install()
+    link_install(subscription, linked_install.id)
+    db.session.commit()
+    return build_auth_headers(linked_install)
 
 
 def test_requires_an_install_token(client):
@@ -50,8 +62,8 @@ def test_refuses_a_read_above_the_quota(post_read, subscription):
 
 
 @with_quota_of_one
-def test_read_in_progress_counts_against_the_quota(post_read, install, subscription):
-    with reserve_read(install.id):
+def test_read_in_progress_counts_against_the_quota(post_read, subscription):
+    with reserve_read(subscription.id):
         assert_error(post_read(), 429, "quota_exceeded")
 
 
@@ -64,7 +76,7 @@ def test_failed_read_does_not_count_against_the_quota(post_read, subscription, p
 
 
 @with_quota_of_one
-def test_each_install_has_its_own_quota(post_read, subscription):
+def test_each_subscription_has_its_own_quota(post_read, subscription):
     other_install = create_install()
     create_subscription(other_install)
     post_read()
@@ -72,7 +84,21 @@ def test_each_install_has_its_own_quota(post_read, subscription):
     assert post_read(headers=build_auth_headers(other_install)).status_code == 200
 
 
-@pytest.mark.parametrize("variables", [{"READING_REQUESTS_PER_HOUR": "1"}])
+@with_quota_of_one
+def test_installs_of_a_subscription_share_its_quota(post_read, linked_install_headers):
+    post_read()
+
+    assert_error(post_read(headers=linked_install_headers), 429, "quota_exceeded")
+
+
+@with_rate_limit_of_one
+def test_installs_of_a_subscription_share_its_rate_limit(post_read, linked_install_headers):
+    post_read()
+
+    assert_error(post_read(headers=linked_install_headers), 429, "rate_limited")
+
+
+@with_rate_limit_of_one
 def test_failed_read_counts_against_the_rate_limit(post_read, subscription):
     post_read(b"not an image", "image/jpeg")
 

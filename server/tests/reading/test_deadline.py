@@ -10,7 +10,7 @@ def test_refuses_a_job_when_the_queue_is_full():
     executor = BoundedExecutor(worker_count=1, queue_size=0)
 
     with pytest.raises(ReadingError) as error:
-        executor.run(lambda: executor.run(lambda: None, Deadline()), Deadline())
+        executor.run_job(lambda: executor.run_job(lambda: None, Deadline()), Deadline())
 
     assert error.value.code == "reader_busy"
 
@@ -20,8 +20,8 @@ def test_never_runs_a_job_whose_deadline_passed_in_the_queue():
     first_job_release, second_job_start = threading.Event(), threading.Event()
     for job in (lambda: first_job_release.wait(10), second_job_start.set):
         with pytest.raises(ReadingError, match="did not finish"):
-            executor.run(job, Deadline(0.3))
+            executor.run_job(job, Deadline(0.3))
 
     first_job_release.set()
 
-    assert not executor.run(second_job_start.is_set, Deadline())
+    assert not executor.run_job(second_job_start.is_set, Deadline())

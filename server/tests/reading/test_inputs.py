@@ -4,7 +4,7 @@ import pytest
 from PIL import ExifTags, Image
 
 from counterfoil.reading.inputs import MEBIBYTE, decode_photo
-from tests.reading.assertions import assert_error
+from tests.assertions import assert_error
 from tests.reading.factories import M4A_HEADER, build_jpeg, encode_image
 
 pytestmark = pytest.mark.usefixtures("subscription")

@@ -10,7 +10,7 @@ from PIL import Image
 
 from counterfoil.reading.__main__ import read_file
 from counterfoil.reading.settings import PROVIDER_VARIABLES
-from tests.reading.assertions import assert_error
+from tests.assertions import assert_error
 from tests.reading.factories import FIELDS, M4A_HEADER, build_jpeg, draw_receipt, encode_image
 
 

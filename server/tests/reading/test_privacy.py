@@ -45,7 +45,7 @@ pytestmark = pytest.mark.parametrize(
 
 
 class RaisingReader:
-    def read(self, reader_input, hints, deadline):
+    def read_fields(self, reader_input, hints, deadline):
         raise ValueError(f"Cannot parse {reader_input.text}")
 
 
@@ -68,10 +68,10 @@ def run_read(post_read, subscription, provider, scenario, upload, expected_statu
     if scenario == "error":
         provider.set_response({"error": {"message": f"Failed on {SECRET}"}}, 500)
 
-    def run():
+    def send_upload():
         assert post_read(*upload).status_code == expected_status
 
-    return run
+    return send_upload
 
 
 @pytest.fixture

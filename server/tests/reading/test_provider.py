@@ -6,7 +6,7 @@ import pytest
 from PIL import ExifTags, Image
 
 from counterfoil.reading.contract import RESPONSE_FORMAT
-from tests.reading.assertions import assert_error
+from tests.assertions import assert_error
 from tests.reading.factories import FIELDS, M4A_HEADER, build_completion, build_jpeg
 from tests.reading.fake_provider import TRANSCRIPTION_PATH
 

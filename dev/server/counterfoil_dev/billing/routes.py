@@ -4,10 +4,10 @@ from uuid import UUID
 
 from appstoreserverlibrary.models.Status import Status
 from flask import Response, current_app, request
-from flask_smorest import Blueprint
 from marshmallow import Schema, fields, validate
 from sqlalchemy import delete
 
+from counterfoil.api import Blueprint
 from counterfoil.billing.announcements import announce_change
 from counterfoil.billing.clients import get_app_store_client
 from counterfoil.billing.inbox import receive_notification
@@ -67,10 +67,15 @@ def delete_subscription() -> None:
 
 @blueprint.after_app_request
 def grant_trial_to_new_install(response: Response) -> Response:
-    if request.endpoint == "installs.create_install" and response.status_code == 201:
-        install_id = UUID(response.json["id"])
+    if request.endpoint != "installs.create_install" or response.status_code != 201:
+        return response
+    install_id = UUID(response.json["id"])
+    try:
         purchase = _get_simulator().sign_purchase(_set_state(install_id, "trial"))
         redeem_purchase(install_id, Store.APP_STORE, purchase["purchaseToken"])
+    except Exception as error:
+        # Flask applies its error handlers to views, but not to this hook.
+        return current_app.make_response(current_app.handle_user_exception(error))
     return response
 
 

@@ -36,6 +36,8 @@ class Entitlement:
     product_id: str | None = None
     is_paused: bool = False
     pending_plan: Plan | None = None
+    # None with the plan FREE.
+    subscription_id: UUID | None = None
 
 
 def get_entitlement(install_id: UUID) -> Entitlement:
@@ -81,6 +83,7 @@ def derive_entitlement(subscriptions: Iterable[Subscription], now: datetime) -> 
         product_id=subscription.product_id,
         is_paused=subscription.state == SubscriptionState.PAUSED,
         pending_plan=PLANS_BY_PRODUCT_ID.get(subscription.pending_product_id or ""),
+        subscription_id=subscription.id,
     )
 
 

@@ -8,8 +8,6 @@ import logging
 from datetime import timedelta
 from uuid import UUID
 
-import kombu.exceptions
-import sqlalchemy.exc
 from celery import shared_task
 from sqlalchemy import func, or_, select, update
 from sqlalchemy.dialects.postgresql import insert
@@ -31,6 +29,7 @@ from counterfoil.billing.subscriptions import (
     save_snapshot,
 )
 from counterfoil.database import db
+from counterfoil.errors import BROKER_OUTAGE_ERRORS, DATABASE_OUTAGE_ERRORS
 
 # Longer than all Celery retries of one message together.
 REQUEUE_TIMEOUT = timedelta(minutes=5)
@@ -60,12 +59,12 @@ def receive_notification(notification: Notification) -> None:
 
     try:
         _queue_entry(entry_id)
-    except kombu.exceptions.OperationalError as error:
+    except BROKER_OUTAGE_ERRORS as error:
         logger.warning("Inbox entry %s will be queued when Redis is back: %s", entry_id, error)
 
 
 @shared_task(
-    autoretry_for=(StoreUnavailableError, sqlalchemy.exc.OperationalError),
+    autoretry_for=(StoreUnavailableError, *DATABASE_OUTAGE_ERRORS),
     retry_backoff=True,
     max_retries=6,
 )

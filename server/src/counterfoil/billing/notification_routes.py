@@ -1,8 +1,8 @@
 """The routes that the stores call."""
 
 from flask import request
-from flask_smorest import Blueprint
 
+from counterfoil.api import PUBSUB_TOKEN_SCHEME, Blueprint
 from counterfoil.billing.clients import get_app_store_client, get_pubsub_verifier
 from counterfoil.billing.inbox import receive_notification
 from counterfoil.billing.schemas import AppStoreNotificationSchema
@@ -33,7 +33,7 @@ def receive_app_store_notification(signed_payload: str) -> None:
 
 
 @blueprint.post("/notifications/google-play")
-@blueprint.doc(operationId="receiveGooglePlayNotification")
+@blueprint.doc(operationId="receiveGooglePlayNotification", security=[{PUBSUB_TOKEN_SCHEME: []}])
 @blueprint.response(204)
 @blueprint.alt_response(401, "UNAUTHORIZED")
 @blueprint.alt_response(503, "SERVICE_UNAVAILABLE")

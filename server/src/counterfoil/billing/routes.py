@@ -1,7 +1,6 @@
 """The routes that the app calls."""
 
-from flask_smorest import Blueprint
-
+from counterfoil.api import Blueprint
 from counterfoil.billing.entitlements import Entitlement, get_entitlement
 from counterfoil.billing.models import Store
 from counterfoil.billing.purchases import redeem_purchase

@@ -8,11 +8,10 @@ from uuid import UUID
 from flask import Flask, g, request
 from flask_jwt_extended import JWTManager, create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
-from flask_smorest import Blueprint
 from jwt import InvalidTokenError
 from sqlalchemy import update
 
-from counterfoil.api import INSTALL_TOKEN_SCHEME
+from counterfoil.api import INSTALL_TOKEN_SCHEME, Blueprint
 from counterfoil.database import db
 from counterfoil.errors import ApiError
 from counterfoil.installs.models import Install, get_utc_date
@@ -29,17 +28,16 @@ def create_install_token(install: Install) -> str:
     return cast(str, create_access_token(identity=str(install.id)))
 
 
-def authenticate_install(token: str) -> Install:
-    """Return the install that `token` identifies, and set its `last_seen_on` to today.
-
-    Raises:
-        ApiError: 401, because `token` is invalid or its install was deleted.
-    """
+def decode_install_id(token: str) -> UUID:
+    """Return the id that `token` is signed for, or raise `token_invalid` (401)."""
     try:
-        install_id = UUID(decode_token(token)["sub"])
+        return UUID(decode_token(token)["sub"])
     except (InvalidTokenError, JWTExtendedException, ValueError) as error:
         raise ApiError(401, "token_invalid", "The install token is invalid.") from error
 
+
+def require_install(install_id: UUID) -> Install:
+    """Return the install with `last_seen_on` set to today, or raise `install_not_found` (401)."""
     install = db.session.get(Install, install_id)
     if install is None:
         raise ApiError(401, "install_not_found", "The install was deleted. Create a new one.")
@@ -58,7 +56,7 @@ def install_required(view: Callable[P, R]) -> Callable[P, R]:
 
     @wraps(view)
     def authenticate_request(*args: P.args, **kwargs: P.kwargs) -> R:
-        g.install = authenticate_install(get_bearer_token())
+        g.install = require_install(decode_install_id(get_bearer_token()))
         return view(*args, **kwargs)
 
     add_documentation = Blueprint.doc(

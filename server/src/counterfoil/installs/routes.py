@@ -1,8 +1,8 @@
 from flask import current_app
-from flask_smorest import Blueprint
 from marshmallow import Schema, fields
 from sqlalchemy import delete
 
+from counterfoil.api import Blueprint
 from counterfoil.database import db
 from counterfoil.extensions import limiter
 from counterfoil.installs.auth import create_install_token, get_current_install, install_required

@@ -1,7 +1,7 @@
-from flask_smorest import Blueprint
 from marshmallow import Schema, fields, validate
 from sqlalchemy.dialects.postgresql import insert
 
+from counterfoil.api import Blueprint
 from counterfoil.database import db
 from counterfoil.installs.auth import get_current_install, install_required
 from counterfoil.push.models import Platform, PushToken

@@ -35,7 +35,7 @@ def read_file(file: Path, locale: str) -> None:
     """Print the draft fields of FILE, a JPEG, .m4a or .txt file, as JSON."""
     hints = Hints(locale=locale.replace("_", "-"))
     try:
-        fields = create_reader(os.environ).read(load_input(file), hints, Deadline())
+        fields = create_reader(os.environ).read_fields(load_input(file), hints, Deadline())
     except (ConfigurationError, ReadingError) as error:
         raise click.ClickException(str(error)) from None
     click.echo(json.dumps(validate_fields(fields, hints.today), ensure_ascii=False))

@@ -39,7 +39,7 @@ class BoundedExecutor:
         self._executor = ThreadPoolExecutor(worker_count)
         self._capacity = threading.Semaphore(worker_count + queue_size)
 
-    def run(self, job: Callable[[], T], deadline: Deadline) -> T:
+    def run_job(self, job: Callable[[], T], deadline: Deadline) -> T:
         """Return the result of `job`. A job still running at `deadline` keeps its worker.
 
         Raises:

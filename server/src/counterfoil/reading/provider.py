@@ -54,10 +54,10 @@ class ProviderReader:
         # An httpx timeout applies to each socket operation, so it cannot bound a whole read.
         self._executor = BoundedExecutor(MAX_CONCURRENT_READS, queue_size=0)
 
-    def read(
+    def read_fields(
         self, reader_input: ReaderInput, hints: Hints, deadline: Deadline
     ) -> UnvalidatedFields:
-        return self._executor.run(
+        return self._executor.run_job(
             lambda: self._request_fields(reader_input, hints, deadline), deadline
         )
 
@@ -80,7 +80,9 @@ class ProviderReader:
                 {"role": "user", "content": [self._build_content_part(reader_input, deadline)]},
             ],
         }
-        return _parse_completion(self._post("chat/completions", deadline, json=request_body))
+        return _parse_completion(
+            self._post_request("chat/completions", deadline, json=request_body)
+        )
 
     def _build_content_part(self, reader_input: ReaderInput, deadline: Deadline) -> dict[str, Any]:
         match reader_input:
@@ -98,7 +100,7 @@ class ProviderReader:
             raise ReadingError(
                 ErrorCode.VOICE_READER_NOT_CONFIGURED, "READING_TRANSCRIPTION_MODEL is not set."
             )
-        transcript = self._post(
+        transcript = self._post_request(
             "audio/transcriptions",
             deadline,
             data={"model": model, "response_format": "json"},
@@ -110,7 +112,7 @@ class ProviderReader:
             raise ReadingError(ErrorCode.NO_SPEECH, "The transcript is empty.")
         return transcript
 
-    def _post(self, path: str, deadline: Deadline, **body_arguments: Any) -> dict[str, Any]:
+    def _post_request(self, path: str, deadline: Deadline, **body_arguments: Any) -> dict[str, Any]:
         timeout = deadline.require_remaining_seconds()
         body = b""
         try:

@@ -1,4 +1,7 @@
-"""The daily number of reads for each install, counted in Redis."""
+"""The daily number of reads, counted in Redis.
+
+The installs of a subscription share one quota, because a new install costs nothing.
+"""
 
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -15,14 +18,14 @@ COUNTER_TTL = timedelta(days=1)
 
 
 @contextmanager
-def reserve_read(install_id: UUID) -> Iterator[None]:
+def reserve_read(subscription_id: UUID) -> Iterator[None]:
     """Count one read, unless the block raises. Counting first bounds concurrent reads too.
 
     Raises:
-        ReadingError: The install has used its quota for the current UTC day.
+        ReadingError: The subscription has used its quota for the current UTC day.
     """
     daily_quota = current_app.config["READING_DAILY_QUOTA"]
-    key = f"{current_app.config['REDIS_KEY_PREFIX']}:reads:{install_id}:{get_utc_date()}"
+    key = f"{current_app.config['REDIS_KEY_PREFIX']}:reads:{subscription_id}:{get_utc_date()}"
     read_count = _increment_counter(key, 1)
     try:
         if read_count > daily_quota:

@@ -58,7 +58,7 @@ class ReaderDescription:
 class Reader(Protocol):
     description: ReaderDescription
 
-    def read(
+    def read_fields(
         self, reader_input: ReaderInput, hints: Hints, deadline: Deadline
     ) -> UnvalidatedFields:
         """Return `amount`, `currency`, `payee` and `date`, as contract.json defines them.

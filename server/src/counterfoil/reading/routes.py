@@ -3,12 +3,11 @@ from http import HTTPStatus
 from typing import cast
 
 from flask import current_app, request
-from flask_smorest import Blueprint
 
-from counterfoil.billing.entitlements import get_entitlement, is_hosted_reading_allowed
-from counterfoil.database import db
+from counterfoil.api import Blueprint
 from counterfoil.extensions import limiter
-from counterfoil.installs.auth import get_current_install, install_required
+from counterfoil.installs.auth import install_required
+from counterfoil.reading.access import get_current_subscription_id, subscription_required
 from counterfoil.reading.deadline import Deadline
 from counterfoil.reading.draft_fields import DraftFields, validate_fields
 from counterfoil.reading.errors import ErrorCode, ReadingError
@@ -39,25 +38,19 @@ def describe_reader() -> ReaderDescription:
     operationId="readInput", requestBody=READ_REQUEST_BODY, responses=READ_ERROR_RESPONSES
 )
 @install_required
+@subscription_required
 # Failed reads do not count against the quota, so this limit bounds them.
 @limiter.limit(
     lambda: f"{current_app.config['READING_REQUESTS_PER_HOUR']}/hour",
-    key_func=lambda: str(get_current_install().id),
+    key_func=lambda: str(get_current_subscription_id()),
 )
 @blueprint.arguments(HintsSchema, location="headers")
 @blueprint.response(200, DraftFieldsSchema)
 def read_input(hints: Hints) -> DraftFields:
     """Read a receipt, a recording or a sentence into draft fields. Nothing is stored."""
     deadline = Deadline(current_app.config["READING_TIMEOUT_SECONDS"])
-    install_id = get_current_install().id
-    if not is_hosted_reading_allowed(get_entitlement(install_id)):
-        message = "Hosted reading needs a trial or a plan with the status active or grace."
-        raise ReadingError(ErrorCode.SUBSCRIPTION_REQUIRED, message)
-    # Returns the connection to the pool before the slow steps.
-    db.session.commit()
-
     reader_input = _decode_request_body()
-    with reserve_read(install_id):
+    with reserve_read(get_current_subscription_id()):
         return _run_reader(reader_input, hints, deadline)
 
 
@@ -86,7 +79,9 @@ def _decode_request_body() -> ReaderInput:
 
 def _run_reader(reader_input: ReaderInput, hints: Hints, deadline: Deadline) -> DraftFields:
     try:
-        return validate_fields(_get_reader().read(reader_input, hints, deadline), hints.today)
+        return validate_fields(
+            _get_reader().read_fields(reader_input, hints, deadline), hints.today
+        )
     except ReadingError as error:
         if error.status >= HTTPStatus.INTERNAL_SERVER_ERROR:
             current_app.logger.warning("A %s read failed: %s", reader_input.kind, error.message)

@@ -20,6 +20,7 @@ READ_REQUEST_BODY = {
             "schema": {
                 "type": "string",
                 "format": "binary",
+                "minLength": 1,
                 "description": f"At most {input_format.max_byte_count} bytes.",
             }
         }

@@ -88,7 +88,7 @@ class AppStoreClient:
         }
 
     def verify_purchase(self, purchase_token: str) -> Snapshot:
-        transaction = self._verify(
+        transaction = self._verify_signed_data(
             SignedDataVerifier.verify_and_decode_signed_transaction, purchase_token
         )
         # The JWS proves only ownership: it still verifies after a refund.
@@ -98,22 +98,24 @@ class AppStoreClient:
         item = self._fetch_last_transaction(store_key)
         if not (item.status and item.signedTransactionInfo and item.signedRenewalInfo):
             raise StoreUnavailableError(f"Unusable App Store response, status {item.rawStatus}.")
-        transaction = self._verify(
+        transaction = self._verify_signed_data(
             SignedDataVerifier.verify_and_decode_signed_transaction, item.signedTransactionInfo
         )
-        renewal = self._verify(
+        renewal = self._verify_signed_data(
             SignedDataVerifier.verify_and_decode_renewal_info, item.signedRenewalInfo
         )
         return build_snapshot(item.status, transaction, renewal, renewal.signedDate)
 
     def verify_notification(self, signed_payload: str) -> Notification | None:
         """Return the notification, or None if it is genuine but changes no subscription."""
-        payload = self._verify(SignedDataVerifier.verify_and_decode_notification, signed_payload)
+        payload = self._verify_signed_data(
+            SignedDataVerifier.verify_and_decode_notification, signed_payload
+        )
         data = payload.data
         is_relevant = payload.notificationType in CURRENT_PERIOD_TYPES | ANY_PERIOD_TYPES
         if not (is_relevant and payload.notificationUUID and data and data.signedTransactionInfo):
             return None
-        transaction = self._verify(
+        transaction = self._verify_signed_data(
             SignedDataVerifier.verify_and_decode_signed_transaction, data.signedTransactionInfo
         )
         if transaction.productId not in PLANS_BY_PRODUCT_ID:
@@ -122,7 +124,7 @@ class AppStoreClient:
         snapshot = None
         is_current = payload.notificationType in CURRENT_PERIOD_TYPES and not transaction.isUpgraded
         if is_current and data.status and data.signedRenewalInfo:
-            renewal = self._verify(
+            renewal = self._verify_signed_data(
                 SignedDataVerifier.verify_and_decode_renewal_info, data.signedRenewalInfo
             )
             snapshot = build_snapshot(data.status, transaction, renewal, payload.signedDate)
@@ -130,7 +132,9 @@ class AppStoreClient:
             Store.APP_STORE, payload.notificationUUID, build_store_key(transaction), snapshot
         )
 
-    def _verify(self, decode: Callable[[SignedDataVerifier, str], T], signed_data: str) -> T:
+    def _verify_signed_data(
+        self, decode: Callable[[SignedDataVerifier, str], T], signed_data: str
+    ) -> T:
         with _translate_verification_errors():
             try:
                 return decode(self._verifiers[StoreEnvironment.PRODUCTION], signed_data)

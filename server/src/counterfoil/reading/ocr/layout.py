@@ -43,7 +43,7 @@ def group_lines(boxes: Sequence[TextBox]) -> list[Line]:
     }
 
     def measure_offset(upper: list[TextBox], lower: list[TextBox]) -> float:
-        if any(_do_overlap(first, second) for first in upper for second in lower):
+        if any(_has_horizontal_overlap(first, second) for first in upper for second in lower):
             return math.inf
         offset = fmean(deskewed_y[box] for box in lower) - fmean(deskewed_y[box] for box in upper)
         return offset / median(box.height for box in upper + lower)
@@ -74,7 +74,7 @@ def _estimate_slope(target: TextBox, boxes: Sequence[TextBox]) -> float:
     return fmean([box.slope for box in long_boxes], weights)
 
 
-def _do_overlap(first: TextBox, second: TextBox) -> bool:
+def _has_horizontal_overlap(first: TextBox, second: TextBox) -> bool:
     overlap = (first.width + second.width) / 2 - abs(first.center_x - second.center_x)
     return overlap > MAX_HORIZONTAL_OVERLAP * min(first.height, second.height)
 

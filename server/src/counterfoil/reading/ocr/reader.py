@@ -34,12 +34,12 @@ class OcrReader:
         # The engine is not thread-safe, and one read already uses several cores.
         self._executor = BoundedExecutor(worker_count=1, queue_size=MAX_QUEUED_READS)
 
-    def read(
+    def read_fields(
         self, reader_input: ReaderInput, hints: Hints, deadline: Deadline
     ) -> UnvalidatedFields:
         match reader_input:
             case PhotoInput(image):
-                lines = self._executor.run(lambda: _recognize_on_native_thread(image), deadline)
+                lines = self._executor.run_job(lambda: _recognize_on_native_thread(image), deadline)
                 return extract_fields(lines, hints)
             case VoiceInput():
                 raise ReadingError(ErrorCode.VOICE_READER_NOT_CONFIGURED, NO_PROVIDER_MESSAGE)

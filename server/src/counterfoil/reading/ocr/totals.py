@@ -80,12 +80,12 @@ def _find_stated_total_index(entries: Sequence[Entry]) -> int | None:
             break
         if entry.role not in TOTAL_ROLES or not entry.amount:
             continue
-        if stated_index is None or _does_supersede(entries[stated_index : index + 1]):
+        if stated_index is None or _is_total_superseded(entries[stated_index : index + 1]):
             stated_index = index
     return stated_index
 
 
-def _does_supersede(entries: Sequence[Entry]) -> bool:
+def _is_total_superseded(entries: Sequence[Entry]) -> bool:
     """Return whether the total that ends `entries` replaces the total that starts them."""
     earlier, *adjustments, later = entries
     difference = abs(later.amount - earlier.amount)
