@@ -18,9 +18,9 @@ export function runProgram(program: string, programArguments: string[], options:
   });
 }
 
-export function runExpoExport(exportArguments: string[], environment: Record<string, string> = {}): Promise<void> {
+export function runExpoExport(exportArguments: string[]): Promise<void> {
   return runProgram('npx', ['expo', 'export', '--max-workers=2', ...exportArguments], {
     cwd: REPOSITORY_DIRECTORY,
-    env: { ...process.env, ...EXPO_ENVIRONMENT, ...environment },
+    env: { ...process.env, ...EXPO_ENVIRONMENT },
   });
 }
