@@ -2,13 +2,14 @@ import { drizzle } from 'drizzle-orm/expo-sqlite';
 import { Directory, Paths } from 'expo-file-system';
 import {
   openDatabaseAsync,
-  type SQLiteBindParams,
+  type SQLiteBindValue,
   type SQLiteDatabase,
   type SQLiteExecuteSyncResult,
   type SQLiteStatement,
 } from 'expo-sqlite';
 
 import type { DatabaseDriver } from '../database/database';
+import { toNativeBytes } from './toNativeBytes';
 
 const DATABASE_NAME = 'counterfoil.db';
 /** expo-sqlite's default, inside the document directory. */
@@ -18,6 +19,10 @@ type QueryResult = Pick<
   SQLiteExecuteSyncResult<unknown>,
   'changes' | 'lastInsertRowId' | 'getAllSync' | 'getFirstSync'
 >;
+
+function toNativeValue(value: SQLiteBindValue): SQLiteBindValue {
+  return value instanceof Uint8Array ? toNativeBytes(value) : value;
+}
 
 function runQuery(
   connection: SQLiteDatabase,
@@ -42,10 +47,10 @@ function runQuery(
 function createFinalizingClient(connection: SQLiteDatabase): SQLiteDatabase {
   const client = {
     prepareSync: (source: string) => ({
-      executeSync: (parameters: SQLiteBindParams) =>
-        runQuery(connection, source, (statement) => statement.executeSync(parameters)),
-      executeForRawResultSync: (parameters: SQLiteBindParams) =>
-        runQuery(connection, source, (statement) => statement.executeForRawResultSync(parameters)),
+      executeSync: (parameters: SQLiteBindValue[]) =>
+        runQuery(connection, source, (statement) => statement.executeSync(parameters.map(toNativeValue))),
+      executeForRawResultSync: (parameters: SQLiteBindValue[]) =>
+        runQuery(connection, source, (statement) => statement.executeForRawResultSync(parameters.map(toNativeValue))),
     }),
   };
   return client as SQLiteDatabase;

@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FileSystem } from '../../domain/platform/storage';
+import { toNativeBytes } from './toNativeBytes';
 
 const ROOT_DIRECTORY_NAME = 'storage';
 
@@ -24,7 +25,7 @@ export function createFileSystem(): FileSystem {
   function writeBytes(path: string, bytes: Uint8Array, options: { append: boolean }): void {
     const uri = buildUri(path);
     ensureParentDirectory(uri);
-    new File(uri).write(bytes, options);
+    new File(uri).write(toNativeBytes(bytes), options);
   }
 
   function findEntry(path: string): File | Directory | undefined {

@@ -21,6 +21,7 @@ function createConnection() {
 
     function executeStatement(parameters, isRaw) {
       if (!openStatements.has(statement)) throw new Error('Access to closed resource');
+      if (parameters.some(Buffer.isBuffer)) throw new Error('unordered_map::at: key not found');
       if (!statement.reader) return { changes: statement.run(parameters).changes, getAllSync: () => [] };
       return { changes: 0, getAllSync: () => statement.raw(isRaw).all(parameters) };
     }
@@ -54,6 +55,12 @@ it('runs a prepared query more than once', async () => {
   insertItem.run({ id: 2 });
 
   expect(database.select().from(items).all()).toEqual([{ id: 1 }, { id: 2 }]);
+});
+
+it('binds a Buffer, which iOS refuses as an argument', async () => {
+  const { database } = await openItemsDatabase();
+
+  expect(database.values(sql`select hex(${Buffer.from([1, 2])})`)).toEqual([['0102']]);
 });
 
 it('finalizes a statement of which only the first row is read', async () => {

@@ -1,4 +1,4 @@
-import { Directory } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 
 import { describeFileSystemContract } from '../../../../test/utils/describeFileSystemContract';
 import { createFileSystem } from '../createFileSystem';
@@ -15,4 +15,12 @@ describeFileSystemContract(createFileSystem);
 
 it('escapes the characters that java.net.URI refuses', async () => {
   expect(await createFileSystem().getUri('notes/[a|b].md')).toMatch(/\/storage\/notes\/%5Ba%7Cb%5D\.md$/);
+});
+
+it('writes a Buffer as a plain Uint8Array, as iOS requires', async () => {
+  const writeSpy = jest.spyOn(File.prototype, 'write');
+
+  await createFileSystem().writeFile('pack.idx', Buffer.from([1, 2]));
+
+  expect(writeSpy.mock.lastCall[0].constructor.name).toBe('Uint8Array');
 });
