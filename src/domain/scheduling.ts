@@ -9,12 +9,20 @@ export interface Progress {
 
 export type ProgressListener = (progress: Progress) => void;
 
+/** Android runs no timer in the background, but does run idle callbacks. Node has only timers. */
+function waitForNextTask(): Promise<unknown> {
+  return new Promise((resolve) => {
+    setTimeout(resolve, 0);
+    globalThis.requestIdleCallback?.(resolve);
+  });
+}
+
 /** Returns a function to await inside a long loop. It yields to the UI thread once a time slice is used up. */
 export function createYielder(onYield?: () => void): () => Promise<void> | undefined {
   let sliceStartTime = performance.now();
   async function yieldThread(): Promise<void> {
     onYield?.();
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await waitForNextTask();
     sliceStartTime = performance.now();
   }
   return () => (performance.now() - sliceStartTime < TIME_SLICE_MS ? undefined : yieldThread());
