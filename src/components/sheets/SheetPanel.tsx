@@ -1,6 +1,6 @@
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -14,6 +14,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { createThemedStyles, DURATIONS_MS, GUTTER, MAX_BAR_FONT_SCALE, RADII, SPACING } from '../../theme';
 import { IconButton } from '../controls/IconButton';
 import { useAnnouncement } from '../feedback/useAnnouncement';
@@ -33,19 +34,6 @@ export interface SheetPanelProps {
 
 const CLOSE_DRAG_DISTANCE = 80;
 const SLIDE_TIMING = { duration: DURATIONS_MS.medium, easing: Easing.out(Easing.cubic) };
-
-/** Subscribes once, so that the sheet that opened last receives the press. */
-function useAndroidBackButton(onPress: () => void): void {
-  const handlePress = useEffectEvent(onPress);
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handlePress();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
-}
 
 export function SheetPanel({
   title,

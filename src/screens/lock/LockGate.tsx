@@ -12,7 +12,11 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
 
   return (
     <>
-      {hasUnlocked && <View style={lock.isLocked ? styles.hidden : styles.content}>{children}</View>}
+      {hasUnlocked && (
+        <View aria-hidden={lock.isLocked} collapsable={false} style={[styles.content, lock.isLocked && styles.hidden]}>
+          {children}
+        </View>
+      )}
       {lock.isCovered && (
         <View style={StyleSheet.absoluteFill}>
           <LockScreen lock={lock} />
@@ -24,5 +28,6 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  hidden: { display: 'none' },
+  // With `display: 'none'`, iOS destroys the native views, including the navigation stack and scroll positions.
+  hidden: { opacity: 0, pointerEvents: 'none' },
 });

@@ -1,9 +1,10 @@
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { BackHandler, Keyboard } from 'react-native';
 
 import { Button, Screen, Stack, Text } from '../../components';
 import { runInBackground } from '../../domain/scheduling';
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import type { AppLock } from '../../hooks/useAppLock';
 import { useObservable } from '../../hooks/useObservable';
 import { useServices } from '../../hooks/useServices';
@@ -14,6 +15,9 @@ export function LockScreen({ lock: { isLocked, unlockApp } }: { lock: AppLock })
   const { status } = useObservable(useServices().lifecycle);
   const hasPromptedRef = useRef(false);
   const promptMessage = t('lock.prompt');
+
+  // Otherwise the press would close a hidden screen or sheet.
+  useAndroidBackButton(() => BackHandler.exitApp());
 
   // Prompts once by itself. After a cancellation the user taps Unlock.
   useEffect(() => {

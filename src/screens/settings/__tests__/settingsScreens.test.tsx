@@ -1,4 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { createTestDevice } from '../../../../test/utils/createTestDevice';
 import { createTestViews } from '../../../../test/utils/createTestViews';
@@ -22,6 +23,8 @@ async function leaveApp({ clock, deviceLock, lifecycle }, durationMs) {
 }
 
 describe('app lock', () => {
+  afterEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
+
   async function launchFromReminder() {
     const { adapters, services } = await createDevice({ isLockEnabled: true });
     await commitRecords(services, 'bill', buildBill({ id: 'water' }));
@@ -73,6 +76,19 @@ describe('app lock', () => {
     await pressControl('Unlock');
 
     expect(await screen.findByDisplayValue('corner')).toBeOnTheScreen();
+  });
+
+  it("leaves the locked app on Android's back button", async () => {
+    const { adapters } = await renderApp((await createDevice({ isLockEnabled: true })).adapters);
+    jest.replaceProperty(Platform, 'OS', 'android');
+    jest.spyOn(BackHandler, 'addEventListener');
+    jest.spyOn(BackHandler, 'exitApp');
+    await leaveApp(adapters, 60_000);
+    const [, handleBackPress] = BackHandler.addEventListener.mock.lastCall;
+
+    handleBackPress();
+
+    expect(BackHandler.exitApp).toHaveBeenCalled();
   });
 
   it('covers the app switcher once it is turned on', async () => {
