@@ -1,4 +1,5 @@
 import type { DeviceLocale, HapticKind, System } from '../../src/domain/platform/device';
+import type { Preferences } from '../../src/domain/preferences/preferences';
 
 const BRITISH_LOCALE: DeviceLocale = {
   languageCode: 'en',
@@ -17,6 +18,7 @@ export interface FakeSystemOptions {
 export interface FakeSystem extends System {
   openedUrls: string[];
   playedHaptics: HapticKind[];
+  getAppearance(): Preferences['appearance'];
   getSettingsOpenCount(): number;
   setLocale(changes: Partial<DeviceLocale>): void;
 }
@@ -24,6 +26,7 @@ export interface FakeSystem extends System {
 export function createFakeSystem({ os = 'ios', locale }: FakeSystemOptions = {}): FakeSystem {
   const openedUrls: string[] = [];
   const playedHaptics: HapticKind[] = [];
+  let currentAppearance: Preferences['appearance'] = 'system';
   let currentLocale = { ...BRITISH_LOCALE, ...locale };
   let settingsOpenCount = 0;
 
@@ -41,6 +44,10 @@ export function createFakeSystem({ os = 'ios', locale }: FakeSystemOptions = {})
     playHaptic(kind) {
       playedHaptics.push(kind);
     },
+    setAppearance(appearance) {
+      currentAppearance = appearance;
+    },
+    getAppearance: () => currentAppearance,
     getSettingsOpenCount: () => settingsOpenCount,
     setLocale(changes) {
       currentLocale = { ...currentLocale, ...changes };

@@ -37,6 +37,7 @@ function ThemedStatusBar(): ReactElement {
 
 /** Theme and language. Neither needs the ledger, so the recovery screen has them too. */
 export function DisplayProviders({ device, preferences, today, children }: DisplayProvidersProps): ReactElement {
+  useEffect(() => device.system.setAppearance(preferences.appearance), [device.system, preferences.appearance]);
   return (
     <ThemeProvider appearance={preferences.appearance}>
       <ThemedStatusBar />

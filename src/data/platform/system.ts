@@ -1,7 +1,7 @@
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 import { openSettings, openURL } from 'expo-linking';
 import { getLocales } from 'expo-localization';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
 import type { System } from '../../domain/platform/device';
 
@@ -31,4 +31,6 @@ export const system: System = {
     // Missing feedback must not fail the action that it accompanies.
     feedback.catch(() => undefined);
   },
+
+  setAppearance: (appearance) => Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
 };

@@ -1,5 +1,6 @@
 import type { DecimalMark } from '../money/parseAmount';
 import type { Observable } from '../observable';
+import type { Preferences } from '../preferences/preferences';
 
 export interface Clock {
   getNow(): Date;
@@ -43,6 +44,8 @@ export interface System {
   openSettings(): Promise<void>;
   openUrl(url: string): Promise<void>;
   playHaptic(kind: HapticKind): void;
+  /** Sets the colour scheme of the system's views inside the app, such as dialogs and pickers. */
+  setAppearance(appearance: Preferences['appearance']): void;
 }
 
 export interface DeviceLock {

@@ -1,4 +1,5 @@
 import { getLocales } from 'expo-localization';
+import { Appearance } from 'react-native';
 
 import { system } from '../system';
 
@@ -23,4 +24,15 @@ it('falls back to English when the locale has only null fields', () => {
   ]);
 
   expect(system.getLocale()).toEqual({ languageCode: 'en', decimalMark: '.', groupSeparator: ',' });
+});
+
+it.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])('maps the appearance %s to the native colour scheme %s', (appearance, expectedColorScheme) => {
+  jest.spyOn(Appearance, 'setColorScheme');
+
+  system.setAppearance(appearance);
+
+  expect(Appearance.setColorScheme).toHaveBeenLastCalledWith(expectedColorScheme);
 });

@@ -120,6 +120,12 @@ it('shows no amount while amounts are hidden', async () => {
   expect(screen.queryByText(/40/)).toBeNull();
 });
 
+it("applies the chosen appearance to the system's dialogs", async () => {
+  const { adapters } = await renderApp((await createDevice({ appearance: 'dark' })).adapters);
+
+  expect(adapters.system.getAppearance()).toBe('dark');
+});
+
 it('applies a chosen number format', async () => {
   await renderApp((await createDevice()).adapters);
   await pressControl('Settings');
