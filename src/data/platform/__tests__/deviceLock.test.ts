@@ -11,6 +11,8 @@ jest.mock('expo-local-authentication', () => ({
 }));
 jest.mock('expo-screen-capture');
 
+beforeEach(() => jest.clearAllMocks());
+
 it.each([
   ['no passcode', false, SecurityLevel.NONE],
   ['only a passcode', true, SecurityLevel.SECRET],
@@ -37,4 +39,17 @@ it.each([
   await deviceLock.setPreviewCovered(isCovered);
 
   expect(ScreenCapture[functionName]).toHaveBeenCalledTimes(1);
+});
+
+it('covers the new window of a recreated Android activity', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const state = { wasRequested: true, isWindowSecure: false };
+  jest.mocked(ScreenCapture.allowScreenCaptureAsync).mockImplementation(() => (state.wasRequested = false));
+  jest.mocked(ScreenCapture.preventScreenCaptureAsync).mockImplementation(() => {
+    if (!state.wasRequested) state.isWindowSecure = true;
+  });
+
+  await deviceLock.setPreviewCovered(true);
+
+  expect(state.isWindowSecure).toBe(true);
 });
