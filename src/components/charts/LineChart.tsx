@@ -56,7 +56,8 @@ export function LineChart({
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // iOS gives `role="slider"` no adjustable trait, so VoiceOver would not step through the points.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuetext={valueText}
         accessibilityActions={SLIDER_ACTIONS}
