@@ -3,20 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { SectionHeader } from '../../components';
 import { getMonthRange } from '../../domain/dates/months';
-import type { Services } from '../../domain/services';
 import { narrowFilter, type TransactionFilter, type TransactionListItem } from '../../domain/transactions/queries';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLookups } from '../../hooks/useLookups';
-import { useQuery } from '../../hooks/useQuery';
 import { useTotals } from '../../hooks/useTotals';
 import { useTransactionPages } from '../../hooks/useTransactionPages';
 import { useMissingRateLabel } from '../rates/useMissingRateLabel';
+import { useConflictIds } from '../sync/conflicts/useConflictIds';
 import { type ListFrameProps, MonthGroupList } from './MonthGroupList';
 import { type RowAmount, TransactionRow } from './TransactionRow';
-
-function listConflictIds({ ledger }: Services): string[] {
-  return ledger.listConflictIds();
-}
 
 function MonthHeader({ month, filter }: { month: string; filter: TransactionFilter }): ReactElement {
   const { t } = useTranslation();
@@ -41,7 +36,7 @@ export function TransactionList({
   const { formatMoney } = useFormatter();
   const lookups = useLookups();
   const getMissingRateLabel = useMissingRateLabel();
-  const conflictIds = useQuery(listConflictIds);
+  const conflictIds = useConflictIds();
   const { homeCurrency } = lookups;
 
   function getRowAmount(transaction: TransactionListItem): RowAmount {
