@@ -10,8 +10,8 @@ import type { Preferences } from '../domain/preferences/preferences';
  */
 export type DateStyle = 'relative' | 'short' | 'weekday' | 'medium' | 'long' | 'numeric';
 
-/** `long`: "January 2027". `name`: "January". `short`: "Jan". */
-export type MonthStyle = 'long' | 'name' | 'short';
+/** `long`: "January 2027". `heading`: the same, with a capital in every language. `name`: "January". `short`: "Jan". */
+export type MonthStyle = 'heading' | 'long' | 'name' | 'short';
 
 export interface DateFormatter {
   /** `style` defaults to `relative`. */
@@ -103,7 +103,8 @@ export function createDateFormatter({ locale, dateOrder, today, t }: DateFormatt
   function formatMonth(month: string, monthStartDay: number, style: MonthStyle = 'long'): string {
     if (style === 'short') return applyPattern(`${month}-01`, 'shortMonthName');
     if (monthStartDay !== 1) return formatDateRange(getMonthRange(month, monthStartDay));
-    return applyPattern(`${month}-01`, style === 'long' ? 'monthWithYear' : 'monthName');
+    const text = applyPattern(`${month}-01`, style === 'name' ? 'monthName' : 'monthWithYear');
+    return style === 'heading' ? text.charAt(0).toUpperCase() + text.slice(1) : text;
   }
 
   function formatTime(instant: Date | string): string {

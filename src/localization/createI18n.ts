@@ -4,7 +4,11 @@ import { createInstance, type i18n as I18n } from 'i18next';
 
 import type { DeviceLocale } from '../domain/platform/device';
 import { type Language, LANGUAGES, type Preferences } from '../domain/preferences/preferences';
+import { de } from './locales/de';
 import { en } from './locales/en';
+import { es } from './locales/es';
+import { fr } from './locales/fr';
+import { pt } from './locales/pt';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -26,7 +30,13 @@ export function createI18n(language: Language): I18n {
   void i18n.init({
     lng: language,
     fallbackLng: FALLBACK_LANGUAGE,
-    resources: { en: { translation: en } },
+    resources: {
+      de: { translation: de },
+      en: { translation: en },
+      es: { translation: es },
+      fr: { translation: fr },
+      pt: { translation: pt },
+    },
     initAsync: false,
     interpolation: { escapeValue: false, skipOnVariables: true },
   });
