@@ -18,6 +18,9 @@ const sharedOptions = {
 
 module.exports = {
   testTimeout: 120_000,
+  collectCoverageFrom: ['src/{data,domain}/**/*.ts', '!**/__tests__/**'],
+  coverageReporters: ['text-summary'],
+  coverageThreshold: { './src/data/': { lines: 90 }, './src/domain/': { lines: 90 } },
   projects: [
     {
       ...sharedOptions,

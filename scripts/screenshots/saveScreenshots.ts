@@ -1,5 +1,7 @@
 // `npm run screenshots`: saves a picture of every scenario in each theme.
+import { Semaphore } from 'async-mutex';
 import fs from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import type { Page } from 'playwright-core';
 
@@ -65,7 +67,8 @@ async function saveScreenshots(addCleanup: AddCleanup): Promise<void> {
   const openScenario = createScenarioOpener(await createPhoneContext(browser, options.width), urls);
 
   const failedNames: string[] = [];
-  for (const scenario of scenarios) {
+  const semaphore = new Semaphore(Math.max(1, availableParallelism() - 1));
+  async function runScenario(scenario: Scenario): Promise<void> {
     try {
       await saveScenario(await openScenario(scenario), scenario, options);
       console.log(`Saved ${scenario.name}`);
@@ -74,6 +77,7 @@ async function saveScreenshots(addCleanup: AddCleanup): Promise<void> {
       console.error(`Failed ${scenario.name}: ${getTechnicalMessage(error)}`);
     }
   }
+  await Promise.all(scenarios.map((scenario) => semaphore.runExclusive(() => runScenario(scenario))));
   if (failedNames.length > 0) throw new Error(`Failed scenarios: ${failedNames.join(', ')}`);
 }
 

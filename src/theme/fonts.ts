@@ -1,3 +1,4 @@
+import { Manrope_400Regular } from '@expo-google-fonts/manrope/400Regular';
 import { Manrope_500Medium } from '@expo-google-fonts/manrope/500Medium';
 import { Manrope_600SemiBold } from '@expo-google-fonts/manrope/600SemiBold';
 import { Manrope_700Bold } from '@expo-google-fonts/manrope/700Bold';
@@ -6,6 +7,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 
 /** The argument for expo-font's `useFonts`. */
 export const FONT_SOURCES = {
+  Manrope_400Regular,
   Manrope_500Medium,
   Manrope_600SemiBold,
   Manrope_700Bold,

@@ -2,6 +2,7 @@ import type { TextStyle } from 'react-native';
 
 /** Android ignores `fontWeight` for a font loaded at run time, so the family name selects the weight. */
 export const FONT_FAMILIES = {
+  regular: 'Manrope_400Regular',
   medium: 'Manrope_500Medium',
   semiBold: 'Manrope_600SemiBold',
   bold: 'Manrope_700Bold',

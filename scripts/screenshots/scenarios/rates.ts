@@ -9,7 +9,7 @@ export const scenarios: Scenario[] = [
     startState: 'emptyLedger',
     async runSteps({ fillField, tap, waitForText }) {
       await tap('Capture');
-      await fillField('What did you spend?', '900 KPW at Station Kiosk');
+      await fillField('What did you spend?', '900 KPW at Station Kiosk on 3 March 2026');
       await tap('Review draft');
       await waitForText('KPW has no official rate');
       for (const name of ['File it', /^Station Kiosk/]) await tap(name);

@@ -27,7 +27,7 @@ export function MonthStepper({ month, monthStartDay, minMonth, maxMonth, onChang
         onPress={() => onChange(shiftMonth(month, -1))}
       />
       <Text variant="section" align="center" aria-live="polite">
-        {formatMonth(month, monthStartDay)}
+        {formatMonth(month, monthStartDay, 'heading')}
       </Text>
       <IconButton
         icon="chevron-forward"

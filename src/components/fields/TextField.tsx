@@ -50,7 +50,12 @@ export function TextField({
             <Input
               {...inputProps}
               onFocusChange={setIsFocused}
-              style={[styles.input, styles[size], inputProps.multiline && styles.multiline]}
+              style={[
+                styles.input,
+                styles[size],
+                !inputProps.value && styles.placeholder,
+                inputProps.multiline && styles.multiline,
+              ]}
             />
           </Row>
         </Stack>
@@ -77,5 +82,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   input: { flex: 1, minHeight: SIZES.touchTarget },
   multiline: { maxHeight: 180, paddingTop: SPACING.md, paddingBottom: SPACING.sm, textAlignVertical: 'top' },
   regular: { fontFamily: FONT_FAMILIES.semiBold, fontSize: TYPOGRAPHY.section.fontSize },
+  placeholder: { fontFamily: FONT_FAMILIES.regular },
   large: { fontFamily: FONT_FAMILIES.bold, fontSize: TYPOGRAPHY.heading.fontSize },
 }));

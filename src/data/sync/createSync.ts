@@ -2,7 +2,7 @@ import type { RateCache } from '../../domain/rates/rateCache';
 import { RECEIPT_DIRECTORY } from '../../domain/records/paths';
 import type { BaseServices } from '../../domain/services';
 import type { Sync } from '../../domain/sync/services';
-import { buildSignature, getSignatureTime, readTreeId } from '../git/commits';
+import { buildSignature, readTreeId } from '../git/commits';
 import { listNewObjects } from '../git/listNewObjects';
 import { createObjectPacker } from '../git/objectPacker';
 import { isDirectoryMode } from '../git/treeFormat';
@@ -58,12 +58,6 @@ export async function createSync(services: BaseServices, store: LedgerStore, rat
       const { question } = status.getState();
       return runner.runSync({ decision: question && { question, answer } });
     },
-    listPendingChanges: async () =>
-      (await status.listPendingCommits()).map(({ id, message, author }) => ({
-        commitId: id,
-        message,
-        committedAt: getSignatureTime(author),
-      })),
     listConflicts: () => listOpenConflicts(store).map((conflict) => describeConflict(context, conflict)),
     resolveConflict: (conflict, choice) => resolveConflict(context, conflict, choice).finally(status.refreshCounts),
     packLooseObjects: createObjectPacker({ ...store, listExcludedIds: () => listUnpackableIds(store) }),

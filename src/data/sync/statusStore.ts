@@ -17,7 +17,6 @@ export interface StatusStore extends Observable<SyncStatus> {
   /** Counts the pending commits and the open conflicts again. */
   refreshCounts(): Promise<void>;
   /** Newest first. Empty for a local-only ledger. */
-  listPendingCommits(): Promise<PendingCommit[]>;
 }
 
 export function createStatusStore(
@@ -68,7 +67,6 @@ export function createStatusStore(
   return {
     getState,
     subscribe,
-    listPendingCommits,
     refreshCounts,
     updateStatus(changes) {
       outcome = { ...outcome, ...changes };

@@ -25,21 +25,29 @@ export interface HomeCurrencyPreview {
   budgets: { before: Budget; after: Budget }[];
 }
 
-/** A limit converts at today's rate, or at that of its last day if it has ended. */
-function getBudgetRequest({ ledger, today }: Dependencies, budget: Budget, quote: string): RateRequest {
-  const { homeCurrency, monthStartDay } = ledger.getSettings();
+/** Requests today's rate, or the latest cached one while today has none. */
+function getCurrentRequest({ rates, today }: Dependencies, base: string, quote: string): RateRequest {
   const { date } = today.getState();
+  return {
+    base,
+    quote,
+    date: rates.findRate(base, quote, date) ? date : (rates.findLatestRate(base, quote)?.date ?? date),
+  };
+}
+
+/** A limit converts at the current rate, or at that of its last day if it has ended. */
+function getBudgetRequest(services: Dependencies, budget: Budget, quote: string): RateRequest {
+  const { homeCurrency, monthStartDay } = services.ledger.getSettings();
+  const { base, date } = getCurrentRequest(services, budget.currency ?? homeCurrency, quote);
   const endDate = budget.endMonth ? getMonthRange(budget.endMonth, monthStartDay).endDate : date;
-  return { base: budget.currency ?? homeCurrency, quote, date: endDate < date ? endDate : date };
+  return { base, quote, date: endDate < date ? endDate : date };
 }
 
 function convertBudgets(services: Dependencies, quote: string): HomeCurrencyPreview['budgets'] {
-  return services.ledger
-    .listRecords('budget')
-    .map((before) => ({
-      before,
-      after: convertBudget(before, services.rates, getBudgetRequest(services, before, quote)),
-    }));
+  return services.ledger.listRecords('budget').map((before) => ({
+    before,
+    after: convertBudget(before, services.rates, getBudgetRequest(services, before, quote)),
+  }));
 }
 
 /** Downloads every rate that the change needs, and changes nothing. */
@@ -57,7 +65,7 @@ export async function previewHomeCurrency(services: Dependencies, quote: string)
     await yieldIfDue();
   }
   return {
-    rate: rates.findRate(currentRequest.base, quote, currentRequest.date),
+    rate: rates.findLatestRate(currentRequest.base, quote),
     transactionCount: requests.length,
     unconvertibleCount,
     budgets: convertBudgets(services, quote),

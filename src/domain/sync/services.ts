@@ -2,7 +2,7 @@ import type { Observable } from '../observable';
 import type { ProgressListener } from '../scheduling';
 import type { Conflict, ConflictChoice } from './conflicts';
 import type { ConnectionPreview, ConnectionProgress, ConnectionSettings } from './connection';
-import type { PendingChange, SyncAnswer, SyncStatus } from './status';
+import type { SyncAnswer, SyncStatus } from './status';
 
 export interface InspectOptions {
   onProgress?(progress: ConnectionProgress): void;
@@ -22,8 +22,6 @@ export interface Sync extends Observable<SyncStatus> {
   syncNow(): Promise<void>;
   /** Syncs with the answer to `status.question`. Never rejects. If the remote changed meanwhile, it may ask again. */
   answerQuestion(answer: SyncAnswer): Promise<void>;
-  /** Newest first. */
-  listPendingChanges(): Promise<PendingChange[]>;
 
   /**
    * Step 1 of connecting, with the result of `parseConnectionForm`. Proves read and write access, refuses a public

@@ -43,14 +43,6 @@ export interface SyncStatus {
   question: SyncQuestion | undefined;
 }
 
-/** A commit that is not on the remote yet. */
-export interface PendingChange {
-  commitId: string;
-  message: string;
-  /** ISO timestamp. */
-  committedAt: string;
-}
-
 export function getSyncState(status: Omit<SyncStatus, 'state'>, isOnline: boolean): SyncState {
   const { remote, question, error, conflictCount, pendingCount } = status;
   // The remote worked when it was connected, so an answer that is not git's comes from a captive portal.

@@ -39,7 +39,7 @@ function AccountSummary({ account: { id, currency, archived }, balance }: Accoun
   return (
     <Stack>
       <SummaryCard
-        label={t(archived ? 'accounts.groups.archived' : 'accounts.balanceToday')}
+        label={t(archived ? 'accounts.archive.done' : 'accounts.balanceToday')}
         minorUnits={balance.amountMinor}
         currency={currency}
         detailValue={useBalanceNote(balance)}
@@ -99,7 +99,9 @@ function AccountTransactions({ account, balance }: AccountProps): ReactElement {
       listHeader={<AccountSummary account={account} balance={balance} />}
       emptyState={<EmptyState icon="receipt" title={t('ledger.empty.title')} message={t('accounts.noTransactions')} />}
       pages={pages}
-      renderMonthHeader={(month) => <SectionHeader isListItem title={formatMonth(month, lookups.monthStartDay)} />}
+      renderMonthHeader={(month) => (
+        <SectionHeader isListItem title={formatMonth(month, lookups.monthStartDay, 'heading')} />
+      )}
       renderRow={(transaction) => (
         <TransactionRow transaction={transaction} lookups={lookups} {...getRowAmount(transaction)} />
       )}

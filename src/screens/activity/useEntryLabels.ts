@@ -37,6 +37,7 @@ export function useEntryLabels(): (entry: ActivityEntry) => EntryLabels {
 
   function describeEntry(entry: ActivityEntry): Omit<EntryLabels, 'byline'> {
     const { changes, changedCount: count } = entry;
+    if (!entry.parentId) return { title: t('activity.created'), tile: { icon: 'flag' } };
     const mainChange = findMainChange(entry);
     const record = mainChange?.after ?? mainChange?.before;
     if (mainChange && record) {

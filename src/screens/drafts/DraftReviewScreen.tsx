@@ -67,8 +67,9 @@ export function DraftReviewScreen({ navigation, route }: ScreenProps<'DraftRevie
         control={form.control}
         missingFields={listMissingFields(draft)}
         isAmountFocused={isNewEntry}
-      />
-      <ReceiptCard owner={{ draft }} />
+      >
+        <ReceiptCard owner={{ draft }} />
+      </TransactionFormFields>
       <ConfirmSheet
         {...discardSheet.sheetProps}
         title={t('transactions.discard.title')}

@@ -42,7 +42,7 @@ function FilterFields({ control }: { control: Control<FilterFormValues> }): Reac
   const placeholder = t('ledger.filter.any');
   const monthOptions = useQuery(listMonths).map((month) => ({
     value: month,
-    label: formatMonth(month, monthStartDay),
+    label: formatMonth(month, monthStartDay, 'heading'),
   }));
   const categoryOptions = [...categories, { id: NO_CATEGORY_ID, ...getCategoryLabel(NO_CATEGORY_ID) }].map(
     toCategoryOption,

@@ -24,7 +24,7 @@ function MonthHeader({ month, filter }: { month: string; filter: TransactionFilt
     t('ledger.net', { amount: formatMoney(incomeMinor - spentMinor, homeCurrency, { sign: 'always' }) }),
   ];
   if (pendingCount > 0) details.push(t('ledger.awaitingRate', { count: pendingCount }));
-  return <SectionHeader isListItem title={formatMonth(month, monthStartDay)} detail={details.join(' · ')} />;
+  return <SectionHeader isListItem title={formatMonth(month, monthStartDay, 'heading')} detail={details.join(' · ')} />;
 }
 
 /** Lists the transactions that match `filter`, with each month's net in the home currency. */

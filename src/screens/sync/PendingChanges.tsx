@@ -4,37 +4,30 @@ import { useTranslation } from 'react-i18next';
 import { Footnote, InlineError, ListRow, RowCard, SectionHeader, SkeletonRows } from '../../components';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { useFormatter } from '../../hooks/useFormatter';
-import { usePreferences } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
+import { useEntryLabels } from '../activity/useEntryLabels';
 
 const MAX_ROW_COUNT = 5;
 
 /** Lists the newest commits that the remote lacks. */
 export function PendingChanges({ pendingCount }: { pendingCount: number }): ReactElement {
   const { t } = useTranslation();
-  const { sync } = useServices();
-  const { formatInstant } = useFormatter();
-  // A commit message may hold an amount.
-  const { areAmountsHidden } = usePreferences();
+  const { activity } = useServices();
+  const getEntryLabels = useEntryLabels();
   const getErrorMessage = useErrorMessage();
-  const { value: changes, error } = useAsyncValue(sync.listPendingChanges, String(pendingCount));
+  const { value: page, error } = useAsyncValue(() => activity.listEntries(), String(pendingCount));
   const rowCount = Math.min(pendingCount, MAX_ROW_COUNT);
 
   if (error) return <InlineError message={getErrorMessage(error)} />;
   return (
     <>
       <SectionHeader title={t('sync.pending.title')} detail={t('sync.pending.count', { count: pendingCount })} />
-      {changes ? (
+      {page ? (
         <RowCard>
-          {changes.slice(0, rowCount).map(({ commitId, message, committedAt }) => (
-            <ListRow
-              key={commitId}
-              title={areAmountsHidden ? t('sync.pending.hidden') : message.trim()}
-              subtitle={formatInstant(committedAt)}
-              lineCount={2}
-            />
-          ))}
+          {page.items.slice(0, rowCount).map((entry) => {
+            const { title, byline, tile } = getEntryLabels(entry);
+            return <ListRow key={entry.commitId} tile={tile} title={title} subtitle={byline} lineCount={2} />;
+          })}
         </RowCard>
       ) : (
         <SkeletonRows rowCount={rowCount} />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -38,6 +38,8 @@ interface TransactionFormFieldsProps {
   /** The transaction that is being edited. */
   original?: Transaction;
   isAmountFocused?: boolean;
+  /** Shown after the main fields, before the rarely used ones. */
+  children?: ReactNode;
 }
 
 export function TransactionFormFields({
@@ -45,6 +47,7 @@ export function TransactionFormFields({
   missingFields = [],
   original,
   isAmountFocused,
+  children,
 }: TransactionFormFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { accounts, findAccount, homeCurrency } = useLookups();
@@ -107,6 +110,17 @@ export function TransactionFormFields({
         )}
         {hasCategory(type) && <CategoryField {...getFieldProps('categoryId')} />}
         <NoteField control={control} />
+      </RowCard>
+      {transferAccount && transferAccount.currency !== currency && (
+        <FormAmountField
+          control={control}
+          name="transferAmount"
+          label={t('transactions.fields.transferAmount', { account: transferAccount.name })}
+          currency={transferAccount.currency}
+        />
+      )}
+      {children}
+      <RowCard>
         <FormMultiChoiceField
           control={control}
           name="tags"
@@ -119,14 +133,6 @@ export function TransactionFormFields({
           isCreatable
         />
       </RowCard>
-      {transferAccount && transferAccount.currency !== currency && (
-        <FormAmountField
-          control={control}
-          name="transferAmount"
-          label={t('transactions.fields.transferAmount', { account: transferAccount.name })}
-          currency={transferAccount.currency}
-        />
-      )}
       <ConversionFields control={control} />
       <CurrencyPicker
         {...currencySheet.sheetProps}
