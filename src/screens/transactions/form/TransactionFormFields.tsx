@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type Control, useController, useWatch } from 'react-hook-form';
+import { type Control, useController, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -22,6 +22,7 @@ import { CategoryField } from './CategoryField';
 import { FormMultiChoiceField } from './FormMultiChoiceField';
 import { NoteField } from './NoteField';
 import { PayeeField } from './PayeeField';
+import { useConversionReset } from './useConversionReset';
 import { useTagOptions } from './useTagOptions';
 
 const SELECTABLE_TYPES = ['expense', 'income', 'refund', 'transfer'] as const;
@@ -55,6 +56,8 @@ export function TransactionFormFields({
   const { type, currency } = values;
   const typeField = useController({ control, name: 'type' }).field;
   const currencyField = useController({ control, name: 'currency' }).field;
+  const { errors } = useFormState({ control, name: 'payee' });
+  useConversionReset(control);
   const currencySheet = useDisclosure();
   const accountOptions = useAccountOptions(values.accountId);
   const transferAccountOptions = useAccountOptions(values.transferAccountId);
@@ -89,7 +92,7 @@ export function TransactionFormFields({
         onCurrencyPress={currencySheet.openSheet}
       />
       <RowCard>
-        {!isTransfer && <PayeeField {...getFieldProps('payee')} />}
+        {(!isTransfer || errors.payee) && <PayeeField {...getFieldProps('payee')} />}
         <FormDateField {...getFieldProps('date')} name="date" label={t('transactions.fields.date')} />
         <FormChoiceField
           control={control}
