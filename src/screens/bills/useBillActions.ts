@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { LabeledAction } from '../../components';
@@ -11,14 +12,22 @@ import { useCommitToast } from '../../hooks/useCommitToast';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useServices';
 
+/** A skip commits faster than a double tap, whose second tap would then skip the next occurrence too. */
+const DOUBLE_TAP_INTERVAL_MS = 700;
+
 export function useBillActions(bill: Bill): { payAction: LabeledAction; skipAction: LabeledAction } {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const services = useServices();
   const { decimalMark, formatDate } = useFormatter();
   const showCommitToast = useCommitToast();
+  const lastSkipTimeRef = useRef(0);
 
   const skip = useAction(async () => {
+    const time = services.clock.getNow().getTime();
+    if (Math.abs(time - lastSkipTimeRef.current) < DOUBLE_TAP_INTERVAL_MS) return;
+    lastSkipTimeRef.current = time;
+
     const nextDueDate = getNextDueDate(bill);
     const message = nextDueDate
       ? t('bills.skip.doneUntil', { date: formatDate(nextDueDate, 'short') })

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createTestDevice } from '../../../../test/utils/createTestDevice';
 import { buildBill, commitRecords } from '../../../../test/utils/records';
@@ -96,4 +96,17 @@ it('cancels the reminders with the switch in Settings', async () => {
   await pressControl(/^Bill reminders/, 'switch');
 
   expect(adapters.notifications.getReminders()).toEqual([]);
+});
+
+it('skips one occurrence for a double tap', async () => {
+  const { services } = await openBills();
+  await pressControl(/^Valley Water/);
+  await pressControl('Skip');
+  await screen.findByRole('button', { name: 'Undo' });
+
+  await pressControl('Skip');
+  // Commits are serialised, so an empty one resolves after any that the tap started.
+  await act(() => commitRecords(services, 'bill'));
+
+  expect(services.ledger.listRecords('bill')).toMatchObject([{ dueDate: '2027-02-22' }]);
 });
