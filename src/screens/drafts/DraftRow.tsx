@@ -8,6 +8,7 @@ import { countDaysUntilExpiry, EXPIRY_WARNING_DAY_COUNT } from '../../domain/dra
 import { readMinorUnits } from '../../domain/money/parseAmount';
 import { isOutflow } from '../../domain/transactions/transactionForm';
 import { useFormatter } from '../../hooks/useFormatter';
+import { usePreferences } from '../../hooks/usePreferences';
 import { useQuery } from '../../hooks/useQuery';
 import { useServices } from '../../hooks/useServices';
 import { HUES } from '../../theme';
@@ -26,13 +27,14 @@ export function DraftRow({ draft, onPress }: { draft: Draft; onPress(): void }):
   const { decimalMark, formatInstant, formatMoney } = useFormatter();
   const { amount, currency, payee, type } = useQuery(getDraftFormValues, { draft, decimalMark });
   const { minorUnits } = readMinorUnits(amount, currency, decimalMark);
+  const phrase = usePreferences().areAmountsHidden ? undefined : draft.rawText;
   const remainingDayCount = countDaysUntilExpiry(draft, clock.getNow());
   const isExpiring = remainingDayCount <= EXPIRY_WARNING_DAY_COUNT;
 
   return (
     <ListRow
       tile={INPUT_TILES[draft.input]}
-      title={payee || draft.rawText || t(`capture.drafts.inputs.${draft.input}`)}
+      title={payee || phrase || t(`capture.drafts.inputs.${draft.input}`)}
       subtitle={
         isExpiring
           ? t('capture.drafts.expiresIn', { count: Math.max(1, remainingDayCount) })

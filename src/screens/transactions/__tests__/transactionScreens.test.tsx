@@ -171,3 +171,14 @@ describe('the Ledger', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/ten/);
   });
 });
+
+it("does not show a draft's phrase while amounts are hidden", async () => {
+  const { services } = await openLedger();
+  await act(() => services.preferences.updateState({ areAmountsHidden: true }));
+  await capturePhrase('£4321');
+  await pressControl('Close');
+
+  await pressControl(/^1 draft to review/);
+
+  expect(screen.queryByText(/4321/)).not.toBeOnTheScreen();
+});
