@@ -1,6 +1,8 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
+import { useCloseScreen } from './useCloseScreen';
+
 export interface LeaveConfirmation {
   /** Leaves without asking, as after a save. `navigate` defaults to going back. */
   leaveScreen(navigate?: () => void): void;
@@ -12,6 +14,7 @@ export interface LeaveConfirmation {
 /** Blocks removal of the screen while `hasUnsavedChanges`. Pass the result to `LeaveConfirmationSheet`. */
 export function useLeaveConfirmation(hasUnsavedChanges: boolean): LeaveConfirmation {
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const isLeaveAllowedRef = useRef(false);
 
@@ -21,10 +24,9 @@ export function useLeaveConfirmation(hasUnsavedChanges: boolean): LeaveConfirmat
   });
 
   return {
-    leaveScreen(navigate) {
+    leaveScreen(navigate = closeScreen) {
       isLeaveAllowedRef.current = true;
-      if (navigate) navigate();
-      else navigation.goBack();
+      navigate();
     },
     isConfirming: blockedAction !== undefined,
     confirmLeave() {

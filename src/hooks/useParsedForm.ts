@@ -8,14 +8,22 @@ export interface ParsedForm<Values extends FieldValues, Fields> extends UseFormR
   submitFields(onSubmit: (fields: Fields) => unknown): Promise<unknown>;
 }
 
+interface FormOptions {
+  /** Fields that the user has not edited take each new default, so that a save does not revert what a sync changed. */
+  followsDefaults?: boolean;
+}
+
 /** A form whose rules are a domain function: `parseValues` returns what is submitted, or throws a `FormError`. */
 export function useParsedForm<Values extends FieldValues, Fields>(
   defaultValues: Values,
   parseValues: (values: Values) => Fields,
+  { followsDefaults }: FormOptions = {},
 ): ParsedForm<Values, Fields> {
   const getErrorMessage = useErrorMessage();
   const form = useForm<Values>({
     defaultValues: defaultValues as DefaultValues<Values>,
+    values: followsDefaults ? defaultValues : undefined,
+    resetOptions: followsDefaults ? { keepDirty: true, keepDirtyValues: true } : undefined,
     resolver(values) {
       try {
         parseValues(values);

@@ -1,8 +1,8 @@
-import { NavigationContext } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useContext } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { GUTTER, MAX_BAR_FONT_SCALE, SIZES, SPACING } from '../../theme';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../text/Text';
@@ -37,7 +37,7 @@ export function LargeHeader({ title, children }: LargeHeaderProps): ReactElement
 /** The header of a pushed screen. */
 export function Header({ title, leading = 'back', onLeadingPress, children }: HeaderProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useContext(NavigationContext);
+  const closeScreen = useCloseScreen();
   return (
     <Row style={styles.header}>
       <Row style={styles.side}>
@@ -45,7 +45,7 @@ export function Header({ title, leading = 'back', onLeadingPress, children }: He
           <IconButton
             icon={leading === 'back' ? 'chevron-back' : 'close'}
             label={t(`common.actions.${leading}`)}
-            onPress={onLeadingPress ?? (() => navigation?.goBack())}
+            onPress={onLeadingPress ?? closeScreen}
           />
         )}
       </Row>

@@ -17,7 +17,14 @@ import { HUES } from '../../theme';
 import { RecordHistoryRow } from '../activity/RecordHistoryRow';
 import { DeleteRecordRow } from '../ledger/DeleteRecordRow';
 
-export function AccountActions({ account, onDone }: { account: Account; onDone(): void }): ReactElement {
+interface AccountActionsProps {
+  account: Account;
+  /** Also called after unarchiving. */
+  onArchived(): void;
+  onDeleted(): void;
+}
+
+export function AccountActions({ account, onArchived, onDeleted }: AccountActionsProps): ReactElement {
   const { id, archived } = account;
   const { t } = useTranslation();
   const services = useServices();
@@ -28,12 +35,12 @@ export function AccountActions({ account, onDone }: { account: Account; onDone()
 
   const toggleArchived = useAction(async () => {
     showCommitToast(t(`accounts.${action}.done`), await setAccountArchived(services, { id, archived: !archived }));
-    onDone();
+    onArchived();
   });
 
   async function confirmDeletion(): Promise<void> {
     showCommitToast(t('accounts.delete.done'), await deleteAccount(services, id));
-    onDone();
+    onDeleted();
   }
 
   return (

@@ -19,6 +19,7 @@ import { MissingRecordScreen } from '../ledger/MissingRecordScreen';
 import { MonthGroupList } from '../ledger/MonthGroupList';
 import { type RowAmount, TransactionRow } from '../ledger/TransactionRow';
 import { useMissingRateLabel } from '../rates/useMissingRateLabel';
+import { useConflictIds } from '../sync/conflicts/useConflictIds';
 import { RecordConflictBanner } from '../sync/RecordConflictBanner';
 import { useBalanceNote } from './useBalanceNote';
 
@@ -67,6 +68,7 @@ function AccountTransactions({ account, balance }: AccountProps): ReactElement {
   const { formatMoney, formatMonth } = useFormatter();
   const lookups = useLookups();
   const getMissingRateLabel = useMissingRateLabel();
+  const conflictIds = useConflictIds();
   const pages = useTransactionPages({ accountIds: [account.id] });
   const runningBalances = useQuery(getRunningBalances, { account, startDate: pages.items.at(-1)?.date ?? MAX_DATE });
 
@@ -103,7 +105,12 @@ function AccountTransactions({ account, balance }: AccountProps): ReactElement {
         <SectionHeader isListItem title={formatMonth(month, lookups.monthStartDay, 'heading')} />
       )}
       renderRow={(transaction) => (
-        <TransactionRow transaction={transaction} lookups={lookups} {...getRowAmount(transaction)} />
+        <TransactionRow
+          transaction={transaction}
+          lookups={lookups}
+          hasConflict={conflictIds.includes(transaction.id)}
+          {...getRowAmount(transaction)}
+        />
       )}
     />
   );

@@ -31,6 +31,8 @@ import { useQuery } from '../../hooks/useQuery';
 import { useRecord } from '../../hooks/useRecord';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routeParams';
+import { MissingRecordScreen } from '../ledger/MissingRecordScreen';
+import { RecordConflictBanner } from '../sync/RecordConflictBanner';
 import { AccountActions } from './AccountActions';
 
 export function EditAccountScreen({ navigation, route }: ScreenProps<'EditAccount'>): ReactElement {
@@ -46,11 +48,13 @@ export function EditAccountScreen({ navigation, route }: ScreenProps<'EditAccoun
   const { control, formState, setValue, submitFields } = useParsedForm(
     toAccountFormValues(findAccount(id) ?? { currency: homeCurrency }, decimalMark),
     (values) => parseAccountForm(values, decimalMark),
+    { followsDefaults: account !== undefined },
   );
   const { dirtyFields, isDirty } = formState;
   const type = useController({ control, name: 'type' }).field;
   const currency = useController({ control, name: 'currency' }).field;
-  const leave = useLeaveConfirmation(isDirty);
+  const isDeleted = route.params !== undefined && !account;
+  const leave = useLeaveConfirmation(isDirty && !isDeleted);
 
   const save = useAction(() =>
     submitFields(async (fields) => {
@@ -67,11 +71,14 @@ export function EditAccountScreen({ navigation, route }: ScreenProps<'EditAccoun
     if (!account && !dirtyFields.isOwed) setValue('isOwed', newType === 'card');
   }
 
+  if (isDeleted) return <MissingRecordScreen />;
+
   return (
     <Screen
       header={<Header title={t(route.params ? 'accounts.edit' : 'accounts.add')} leading="close" />}
       footer={<Button label={t('common.actions.save')} isLoading={save.isRunning} onPress={save.run} />}
     >
+      <RecordConflictBanner kind="account" id={id} />
       <SegmentedControl
         label={t('accounts.fields.type')}
         options={ACCOUNT_TYPES.map((value) => ({ value, label: t(`accounts.types.${value}`) }))}
@@ -114,7 +121,13 @@ export function EditAccountScreen({ navigation, route }: ScreenProps<'EditAccoun
       </RowCard>
       <Footnote icon="calendar-outline" text={t('accounts.openingDateHint')} />
       {isCurrencyLocked && <Footnote icon="lock-closed-outline" text={t('accounts.errors.currencyLocked')} />}
-      {account && <AccountActions account={account} onDone={() => leave.leaveScreen(navigation.popToTop)} />}
+      {account && (
+        <AccountActions
+          account={account}
+          onArchived={navigation.popToTop}
+          onDeleted={() => leave.leaveScreen(navigation.popToTop)}
+        />
+      )}
       <CurrencyPicker
         {...currencySheet.sheetProps}
         title={t('money.currency')}

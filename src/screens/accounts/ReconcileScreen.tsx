@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +7,7 @@ import {
   Footnote,
   Header,
   HeroAmountField,
+  LeaveConfirmationSheet,
   RowCard,
   Screen,
   SegmentedControl,
@@ -19,6 +19,7 @@ import { readMinorUnits } from '../../domain/money/parseAmount';
 import { useAction } from '../../hooks/useAction';
 import { useCommitToast } from '../../hooks/useCommitToast';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation';
 import { useLookups } from '../../hooks/useLookups';
 import { useQuery } from '../../hooks/useQuery';
 import { useServices } from '../../hooks/useServices';
@@ -29,12 +30,12 @@ const BALANCE_SIDES = ['credit', 'owed'] as const;
 
 function ReconcileForm({ balance: { accountId, amountMinor, currency } }: { balance: AccountBalance }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const services = useServices();
   const { decimalMark, formatMoney } = useFormatter();
   const showCommitToast = useCommitToast();
   const [side, setSide] = useState<(typeof BALANCE_SIDES)[number]>(amountMinor < 0 ? 'owed' : 'credit');
   const [text, setText] = useState('');
+  const leave = useLeaveConfirmation(text !== '');
   const { minorUnits, error } = readMinorUnits(text, currency, decimalMark);
   const actualMinor = side === 'owed' ? -Math.abs(minorUnits) : minorUnits;
   const differenceMinor = error ? undefined : actualMinor - amountMinor;
@@ -44,7 +45,7 @@ function ReconcileForm({ balance: { accountId, amountMinor, currency } }: { bala
     async () => {
       if (error) throw error;
       const commit = await reconcileAccount(services, { accountId, actualMinor });
-      navigation.goBack();
+      leave.leaveScreen();
       showCommitToast(t(commit ? 'accounts.reconcile.filed' : 'accounts.reconcile.matched'), commit);
     },
     { errorDisplay: 'inline' },
@@ -107,6 +108,7 @@ function ReconcileForm({ balance: { accountId, amountMinor, currency } }: { bala
         tone={isMatched ? 'positive' : undefined}
         text={t(isMatched ? 'accounts.reconcile.matched' : 'accounts.reconcile.explanation')}
       />
+      <LeaveConfirmationSheet confirmation={leave} />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Screen } from '../../components';
 import type { LedgerCommit } from '../../domain/ledger/ledger';
 import { undoCommit } from '../../domain/ledger/undoCommit';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { ProgressScreen } from './ProgressScreen';
@@ -18,6 +19,7 @@ export interface CommitResult {
 /** Confirms a large commit. Unlike a toast it stays, and its Undo shows progress. */
 export function CommitResultScreen({ title, commit }: CommitResult): ReactElement {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const navigation = useNavigation();
   const services = useServices();
   const showToast = useToast();
@@ -26,7 +28,7 @@ export function CommitResultScreen({ title, commit }: CommitResult): ReactElemen
     showToast({
       message: skippedCount > 0 ? t('ledger.undo.skipped', { count: skippedCount }) : t('ledger.undo.done'),
     });
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
   });
   useEffect(() => services.system.playHaptic('success'), [services]);
 

@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, ConfirmSheet, EmptyState, Footnote, Header, ListRow, RowCard, Screen } from '../../components';
@@ -11,6 +11,7 @@ import { useObservable } from '../../hooks/useObservable';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routeParams';
 import { HUES } from '../../theme';
+import { useCancellation } from '../sync/useCancellation';
 import { ProgressScreen } from './ProgressScreen';
 import { useProgressAction } from './useProgressAction';
 
@@ -29,27 +30,23 @@ export function ExportScreen({ navigation }: ScreenProps<'Export'>): ReactElemen
   const getErrorMessage = useErrorMessage();
   const { conflictCount } = useObservable(services.sync);
   const [missingFiles, setMissingFiles] = useState<MissingFiles>();
-  const abortControllerRef = useRef<AbortController>(null);
+  const { createSignal, cancelTask } = useCancellation();
 
   const writing = useProgressAction((onProgress, format: Format) => {
     if (format === 'csv') return exportCsv(services, { filter: {}, names }, onProgress);
     return format === 'zip' ? exportBackup(services, onProgress) : exportJournal(services, names, onProgress);
   });
   const downloading = useProgressAction(async (onProgress) => {
-    abortControllerRef.current = new AbortController();
-    const result = await prepareBackup(services, { onProgress, signal: abortControllerRef.current.signal });
+    const signal = createSignal();
+    const result = await prepareBackup(services, { onProgress, signal });
     if (result) setMissingFiles(result);
-    else if (!abortControllerRef.current.signal.aborted) await writing.run('zip');
+    else if (!signal.aborted) await writing.run('zip');
   });
 
   if (writing.isRunning) return <ProgressScreen title={t('backup.export.writing')} fraction={writing.fraction} />;
   if (downloading.isRunning) {
     return (
-      <ProgressScreen
-        title={t('backup.export.downloading')}
-        fraction={downloading.fraction}
-        onCancel={() => abortControllerRef.current?.abort()}
-      />
+      <ProgressScreen title={t('backup.export.downloading')} fraction={downloading.fraction} onCancel={cancelTask} />
     );
   }
   return (

@@ -31,6 +31,7 @@ export function EditBudgetScreen({ navigation, route }: ScreenProps<'EditBudget'
   const { control, formState, setValue, submitFields } = useParsedForm(
     useQuery(getBudgetFormValues, { categoryId, month, decimalMark }),
     (values) => parseBudgetForm(values, decimalMark),
+    { followsDefaults: original !== undefined },
   );
   const leave = useLeaveConfirmation(formState.isDirty);
 

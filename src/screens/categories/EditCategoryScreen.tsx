@@ -19,6 +19,7 @@ import { CATEGORY_KINDS, type CategoryFields, parseCategoryForm } from '../../do
 import { saveCategory, setCategoryArchived } from '../../domain/categories/editCategories';
 import type { Category } from '../../domain/records/schemas';
 import { useAction } from '../../hooks/useAction';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useCommitToast } from '../../hooks/useCommitToast';
 import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation';
 import { useLookups } from '../../hooks/useLookups';
@@ -28,6 +29,7 @@ import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routeParams';
 import { HUES } from '../../theme';
 import { RecordHistoryRow } from '../activity/RecordHistoryRow';
+import { MissingRecordScreen } from '../ledger/MissingRecordScreen';
 import { RecordConflictBanner } from '../sync/RecordConflictBanner';
 import { ColorPicker, IconPicker } from './AppearancePickers';
 import { MergeCategoryRow } from './MergeCategoryRow';
@@ -43,7 +45,14 @@ function toFormValues({
   return { name, color, icon, kind };
 }
 
-function CategoryActions({ category, onDone }: { category: Category; onDone(): void }): ReactElement {
+interface CategoryActionsProps {
+  category: Category;
+  /** Also called after unarchiving. */
+  onArchived(): void;
+  onMerged(): void;
+}
+
+function CategoryActions({ category, onArchived, onMerged }: CategoryActionsProps): ReactElement {
   const { id, archived } = category;
   const { t } = useTranslation();
   const services = useServices();
@@ -51,13 +60,13 @@ function CategoryActions({ category, onDone }: { category: Category; onDone(): v
   const action = archived ? 'unarchive' : 'archive';
   const toggleArchived = useAction(async () => {
     showCommitToast(t(`categories.${action}.done`), await setCategoryArchived(services, { id, archived: !archived }));
-    onDone();
+    onArchived();
   });
 
   return (
     <>
       <RowCard>
-        <MergeCategoryRow category={category} onDone={onDone} />
+        <MergeCategoryRow category={category} onDone={onMerged} />
         <ListRow
           tile={{ icon: 'archive', color: HUES.yellow }}
           title={t(`categories.${action}.title`)}
@@ -72,7 +81,7 @@ function CategoryActions({ category, onDone }: { category: Category; onDone(): v
   );
 }
 
-export function EditCategoryScreen({ navigation, route }: ScreenProps<'EditCategory'>): ReactElement {
+export function EditCategoryScreen({ route }: ScreenProps<'EditCategory'>): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
   const { categories } = useLookups();
@@ -82,11 +91,14 @@ export function EditCategoryScreen({ navigation, route }: ScreenProps<'EditCateg
   const { control, formState, submitFields } = useParsedForm(
     toFormValues(categories.find((category) => category.id === id)),
     (values) => parseCategoryForm(values, { original, displayedCategories: categories }),
+    { followsDefaults: original !== undefined },
   );
   const color = useController({ control, name: 'color' }).field;
   const icon = useController({ control, name: 'icon' }).field;
   const kind = useController({ control, name: 'kind' }).field;
-  const leave = useLeaveConfirmation(formState.isDirty);
+  const isDeleted = route.params !== undefined && !original;
+  const leave = useLeaveConfirmation(formState.isDirty && !isDeleted);
+  const closeScreen = useCloseScreen();
 
   const save = useAction(() =>
     submitFields(async (fields) => {
@@ -96,10 +108,7 @@ export function EditCategoryScreen({ navigation, route }: ScreenProps<'EditCateg
     }),
   );
 
-  /** The user may have left during a long merge. */
-  function leaveIfFocused(): void {
-    if (navigation.isFocused()) leave.leaveScreen();
-  }
+  if (isDeleted) return <MissingRecordScreen />;
 
   return (
     <Screen
@@ -127,7 +136,7 @@ export function EditCategoryScreen({ navigation, route }: ScreenProps<'EditCateg
       </Row>
       <ColorPicker value={color.value} onChange={color.onChange} />
       <IconPicker value={icon.value} color={color.value} onChange={icon.onChange} />
-      {original && <CategoryActions category={original} onDone={leaveIfFocused} />}
+      {original && <CategoryActions category={original} onArchived={closeScreen} onMerged={leave.leaveScreen} />}
       <LeaveConfirmationSheet confirmation={leave} />
     </Screen>
   );

@@ -7,6 +7,7 @@ import { listMissingFields } from '../../domain/drafts/getDraftFormValues';
 import { discardDraft } from '../../domain/drafts/manageDrafts';
 import type { TransactionFields } from '../../domain/transactions/transactionForm';
 import { useAction } from '../../hooks/useAction';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useCommitToast } from '../../hooks/useCommitToast';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useDraftForm } from '../../hooks/useDraftForm';
@@ -18,6 +19,7 @@ import { DraftStatusBanner } from './DraftStatusBanner';
 
 export function DraftReviewScreen({ navigation, route }: ScreenProps<'DraftReview'>): ReactElement {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const services = useServices();
   const showCommitToast = useCommitToast();
   const { draft, form } = useDraftForm(route.params?.draft);
@@ -27,14 +29,14 @@ export function DraftReviewScreen({ navigation, route }: ScreenProps<'DraftRevie
 
   async function fileFields(fields: TransactionFields): Promise<void> {
     const commit = await fileDraft(services, { draft, fields });
-    navigation.goBack();
+    closeScreen();
     showCommitToast(t(commit ? 'transactions.filed' : 'transactions.alreadyFiled'), commit);
   }
 
   const file = useAction(() => form.submitFields(fileFields), { errorDisplay: 'inline' });
   const discard = useAction(async () => {
     await discardDraft(services, draft.id);
-    navigation.goBack();
+    closeScreen();
   });
 
   const header = (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Footnote, Header, RowCard, Screen } from '../../components';
 import { EXPIRY_DAY_COUNT } from '../../domain/drafts/manageDrafts';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useObservable } from '../../hooks/useObservable';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routeParams';
@@ -10,6 +11,7 @@ import { DraftRow } from './DraftRow';
 
 export function DraftsScreen({ navigation }: ScreenProps<'Drafts'>): ReactElement {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const { drafts } = useObservable(useServices().drafts);
   return (
     <Screen header={<Header title={t('capture.drafts.title')} />}>
@@ -19,7 +21,7 @@ export function DraftsScreen({ navigation }: ScreenProps<'Drafts'>): ReactElemen
           tone="positive"
           title={t('capture.drafts.empty.title')}
           message={t('capture.drafts.empty.message')}
-          action={{ label: t('common.actions.done'), onPress: navigation.goBack }}
+          action={{ label: t('common.actions.done'), onPress: closeScreen }}
         />
       ) : (
         <>

@@ -5,14 +5,16 @@ import { Button, ErrorState, Header, ProgressView, Screen } from '../../componen
 import { changeHomeCurrency, previewHomeCurrency } from '../../domain/rates/changeHomeCurrency';
 import { useAction } from '../../hooks/useAction';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/routeParams';
 import { HomeCurrencyPreviewCards } from './HomeCurrencyPreviewCards';
 
-export function ChangeHomeCurrencyScreen({ navigation, route }: ScreenProps<'ChangeHomeCurrency'>): ReactElement {
+export function ChangeHomeCurrencyScreen({ route }: ScreenProps<'ChangeHomeCurrency'>): ReactElement {
   const { currency } = route.params;
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const services = useServices();
   const showToast = useToast();
   const { value: preview, error, reloadValue } = useAsyncValue(() => previewHomeCurrency(services, currency), currency);
@@ -22,7 +24,7 @@ export function ChangeHomeCurrencyScreen({ navigation, route }: ScreenProps<'Cha
     await changeHomeCurrency(services, currency, ({ completedCount, totalCount }) =>
       setFraction(completedCount / totalCount),
     );
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
     showToast({ message: t('rates.home.changed', { currency }) });
   });
 

@@ -13,6 +13,7 @@ import {
   Text,
 } from '../../components';
 import { setReceipt } from '../../domain/capture/receipts';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useCommitToast } from '../../hooks/useCommitToast';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useServices } from '../../hooks/useServices';
@@ -51,6 +52,7 @@ function ReceiptContent({ receipt }: { receipt: ReceiptState }): ReactElement {
 
 export function ReceiptScreen({ navigation, route: { params: owner } }: ScreenProps<'Receipt'>): ReactElement {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const services = useServices();
   const showCommitToast = useCommitToast();
   const receipt = useReceipt(owner);
@@ -59,7 +61,7 @@ export function ReceiptScreen({ navigation, route: { params: owner } }: ScreenPr
 
   async function removeReceipt(): Promise<void> {
     const commit = await setReceipt(services, { owner, receipt: undefined });
-    navigation.goBack();
+    closeScreen();
     if (commit) showCommitToast(t('capture.receipt.remove.done'), commit);
   }
 

@@ -16,10 +16,10 @@ import {
 } from '../../components';
 import type { SyncAnswer, SyncQuestion } from '../../domain/sync/status';
 import { useAction } from '../../hooks/useAction';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
-import type { ScreenProps } from '../../navigation/routeParams';
 import { ScreenIntroduction } from './ScreenIntroduction';
 import { useSyncStatus } from './useSyncStatus';
 
@@ -72,8 +72,9 @@ function Question({ question, onAnswer }: QuestionProps): ReactElement {
   );
 }
 
-export function SyncQuestionScreen({ navigation }: ScreenProps<'SyncQuestion'>): ReactElement {
+export function SyncQuestionScreen(): ReactElement {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const { sync } = useServices();
   const { question } = useSyncStatus();
   const showToast = useToast();
@@ -81,7 +82,7 @@ export function SyncQuestionScreen({ navigation }: ScreenProps<'SyncQuestion'>):
     await sync.answerQuestion(choice);
     const status = sync.getState();
     if (status.question) return showToast({ message: t('sync.question.askedAgain') });
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
     if (status.error) throw status.error;
     showToast({ message: t(`sync.question.${choice}.done`) });
   });
@@ -94,7 +95,7 @@ export function SyncQuestionScreen({ navigation }: ScreenProps<'SyncQuestion'>):
         icon="checkmark"
         title={t('sync.question.none.title')}
         message={t('sync.question.none.message')}
-        action={{ label: t('common.actions.done'), onPress: navigation.goBack }}
+        action={{ label: t('common.actions.done'), onPress: closeScreen }}
       />
     );
   }

@@ -19,6 +19,7 @@ import type { Transaction } from '../../domain/records/schemas';
 import { deleteTransaction } from '../../domain/transactions/editTransactions';
 import { getTransactionType } from '../../domain/transactions/effects';
 import { toFormValues } from '../../domain/transactions/transactionForm';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useCommitToast } from '../../hooks/useCommitToast';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -64,6 +65,7 @@ function TransactionHeadline({ transaction }: { transaction: Transaction }): Rea
 export function TransactionDetailScreen({ navigation, route }: ScreenProps<'TransactionDetail'>): ReactElement {
   const { id } = route.params;
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const services = useServices();
   const { decimalMark, today } = useFormatter();
   const showCommitToast = useCommitToast();
@@ -73,7 +75,7 @@ export function TransactionDetailScreen({ navigation, route }: ScreenProps<'Tran
 
   async function confirmDeletion(): Promise<void> {
     const commit = await deleteTransaction(services, id);
-    navigation.goBack();
+    closeScreen();
     showCommitToast(t('transactions.deleted'), commit);
   }
 

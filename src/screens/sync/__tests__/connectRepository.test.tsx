@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { connectDevice, createConnectedDevice, syncDevices } from '../../../../test/fakeRemote/connectDevices';
 import { createFakeRemote } from '../../../../test/fakeRemote/createFakeRemote';
@@ -39,6 +40,8 @@ async function submitForm({ url, token }) {
 }
 
 describe('the form', () => {
+  afterEach(() => jest.restoreAllMocks());
+
   it('shows the HTTPS address that a pasted SSH address becomes', async () => {
     await openFromWelcome(await createFakeRemote());
 
@@ -66,6 +69,19 @@ describe('the form', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(/didn’t accept the token.*Git error.*401/);
     expect(screen.getByLabelText('Repository address')).toHaveDisplayValue(remote.url);
     expect(screen.getByLabelText('Access token')).toHaveDisplayValue('mistyped');
+  });
+
+  it("is shown again when Android's back button is pressed on the preview", async () => {
+    const remote = await createFakeRemote();
+    await openFromWelcome(remote);
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    await submitForm(remote);
+    await waitFor(() => expect(addEventListener).toHaveBeenCalled());
+
+    await act(async () => (addEventListener.mock.lastCall![1] as () => boolean)());
+
+    expect(screen.getByLabelText('Repository address')).toHaveDisplayValue(remote.url);
   });
 
   it('returns without an error when a stalled check is cancelled', async () => {

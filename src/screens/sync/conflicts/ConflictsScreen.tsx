@@ -15,6 +15,7 @@ import {
 } from '../../../components';
 import type { Conflict, ConflictChoice } from '../../../domain/sync/conflicts';
 import { useAction } from '../../../hooks/useAction';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useCommitToast } from '../../../hooks/useCommitToast';
 import { useServices } from '../../../hooks/useServices';
 import type { ScreenProps } from '../../../navigation/routeParams';
@@ -26,13 +27,14 @@ import { VersionCard } from './VersionCard';
 
 function ConflictComparison({ conflict, header }: { conflict: Conflict; header: ReactElement }): ReactElement {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const navigation = useNavigation();
   const { sync } = useServices();
   const showCommitToast = useCommitToast();
   const { title, detail } = getConflictLabels(conflict, useRecordDisplay());
   const resolve = useAction(async (choice: ConflictChoice) => {
     await sync.resolveConflict(conflict, choice);
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
     showCommitToast(t('sync.conflicts.settled', { title }), undefined);
   });
 
@@ -61,6 +63,7 @@ function ConflictComparison({ conflict, header }: { conflict: Conflict; header: 
 /** Compares the versions of the requested conflict or the only one, and otherwise lists them all. */
 export function ConflictsScreen({ navigation, route }: ScreenProps<'Conflicts'>): ReactElement {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const display = useRecordDisplay();
   const allConflicts = useConflicts();
   const conflicts = allConflicts.filter(({ id }) => !route.params || id === route.params.id);
@@ -74,7 +77,7 @@ export function ConflictsScreen({ navigation, route }: ScreenProps<'Conflicts'>)
           tone="positive"
           title={t('sync.conflicts.none.title')}
           message={t('sync.conflicts.none.message')}
-          action={{ label: t('common.actions.done'), onPress: navigation.goBack }}
+          action={{ label: t('common.actions.done'), onPress: closeScreen }}
         />
       </Screen>
     );

@@ -61,7 +61,7 @@ export function ConnectRepositoryScreen({ navigation }: ScreenProps<'ConnectRepo
     showToast({ message: t(isError ? 'sync.connect.doneWithError' : 'sync.connect.done'), isError });
     // In onboarding, the navigator closes this screen by itself once the ledger exists.
     if (!ledger.isCreated()) leave.leaveScreen(() => navigation.replace('ChooseHomeCurrency'));
-    else if (confirmedPreview.localLedger && navigation.isFocused()) leave.leaveScreen();
+    else if (confirmedPreview.localLedger) leave.leaveScreen();
   }
 
   /** A step that fails or is cancelled ends on the form, which still holds what was typed. */

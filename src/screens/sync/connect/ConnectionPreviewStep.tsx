@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, Footnote, Header, type IconName, Illustration, RowCard, Screen } from '../../../components';
 import type { ConnectionPreview } from '../../../domain/sync/connection';
+import { useAndroidBackButton } from '../../../hooks/useAndroidBackButton';
 import { RemoteRow } from '../RemoteRow';
 import { ScreenIntroduction } from '../ScreenIntroduction';
 import { LedgerComparison } from './LedgerComparison';
@@ -34,6 +35,7 @@ function getOutcome({ content, localLedger }: ConnectionPreview): Outcome {
 export function ConnectionPreviewStep(props: ConnectionPreviewStepProps): ReactElement {
   const { preview, onBack, onChangeBranch, onConfirm } = props;
   const { t } = useTranslation();
+  useAndroidBackButton(onBack);
   const { remote, defaultBranch, hasDifferentHomeCurrency, unrelatedFileCount } = preview;
   const outcome = getOutcome(preview);
   const branches = { branch: remote.branch, defaultBranch };

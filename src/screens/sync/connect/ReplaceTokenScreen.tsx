@@ -9,7 +9,6 @@ import { useLeaveConfirmation } from '../../../hooks/useLeaveConfirmation';
 import { useParsedForm } from '../../../hooks/useParsedForm';
 import { useServices } from '../../../hooks/useServices';
 import { useToast } from '../../../hooks/useToast';
-import type { ScreenProps } from '../../../navigation/routeParams';
 import { GitErrorCard } from '../GitErrorCard';
 import { useSyncStatus } from '../useSyncStatus';
 import { TokenField, UsernameField } from './CredentialFields';
@@ -25,7 +24,7 @@ function parseCredentials({ token, username }: Credentials): Credentials {
   return parseFields({ token: () => parseToken(token), username: () => parseUsername(username) ?? '' });
 }
 
-export function ReplaceTokenScreen({ navigation }: ScreenProps<'ReplaceToken'>): ReactElement {
+export function ReplaceTokenScreen(): ReactElement {
   const { t } = useTranslation();
   const { sync } = useServices();
   const { remote } = useSyncStatus();
@@ -38,7 +37,7 @@ export function ReplaceTokenScreen({ navigation }: ScreenProps<'ReplaceToken'>):
 
   async function replaceToken({ token, username }: Credentials): Promise<void> {
     await sync.replaceToken(token, username);
-    if (navigation.isFocused()) leave.leaveScreen();
+    leave.leaveScreen();
     showToast({ message: t('sync.token.replaced') });
   }
 
