@@ -1,9 +1,11 @@
+import type { LedgerSettings } from '../../domain/records/schemas';
+import { SETTINGS_PATH } from '../../domain/records/paths';
 import { isRestoringMessage } from '../../domain/activity/restoreVersion';
 import type { Activity, ActivityEntry, HistoryCursor } from '../../domain/activity/services';
 import { createYielder } from '../../domain/scheduling';
 import { readTreeId } from '../git/commits';
 import type { LedgerStore } from '../ledger/ledgerStore';
-import { findParentId, listFileMoves, readChanges, readEntry } from './readEntry';
+import { findParentId, listFileMoves, readChanges, readEntry, readRecord } from './readEntry';
 
 const PAGE_SIZE = 25;
 /** Enough to describe a commit such as a payment that also advances its bill. */
@@ -36,6 +38,10 @@ export function createActivity(store: LedgerStore): Activity {
 
   return {
     findBlobId,
+    async findHomeCurrency(commitId) {
+      const settings = await readRecord(store, 'settings', await findBlobId(commitId, SETTINGS_PATH));
+      return (settings as LedgerSettings | undefined)?.homeCurrency;
+    },
     async listEntries(startCommitId = store.getState().headId) {
       const items: ActivityEntry[] = [];
       const yieldIfDue = createYielder();

@@ -40,7 +40,7 @@ export async function listFileMoves(repository: Repository, commitId: string): P
   return [...(groups.get(true) ?? []), ...(groups.get(false) ?? [])];
 }
 
-async function readRecord(
+export async function readRecord(
   { objects }: Repository,
   kind: RecordKind,
   blobId?: string,

@@ -11,6 +11,17 @@ export function hasTransactions({ accounts }: Pick<Services, 'accounts'>, accoun
   return accounts.listUsedAccountIds().includes(accountId);
 }
 
+/** @throws AppError `accounts.currencyLocked` if `account` has transactions and another currency than `currency`. */
+export function assertCurrencyAllowed(
+  services: Pick<Services, 'accounts'>,
+  account: Account | undefined,
+  currency: string,
+): void {
+  if (account && account.currency !== currency && hasTransactions(services, account.id)) {
+    throw new AppError('accounts.currencyLocked');
+  }
+}
+
 /** Creates or updates the account with `id`. @throws AppError `accounts.currencyLocked` */
 export function saveAccount(
   services: Pick<Services, 'accounts' | 'ledger'>,
@@ -19,9 +30,7 @@ export function saveAccount(
   const { ledger } = services;
   return ledger.commitChanges(() => {
     const original = ledger.findRecord('account', id);
-    if (original && original.currency !== fields.currency && hasTransactions(services, id)) {
-      throw new AppError('accounts.currencyLocked');
-    }
+    assertCurrencyAllowed(services, original, fields.currency);
     return {
       message: `${original ? 'Edit' : 'Add'} account ${fields.name}`,
       records: [putRecord('account', { id, archived: false, ...original, ...fields })],

@@ -1,6 +1,6 @@
-import { hasTransactions } from '../accounts/editAccounts';
-import { advanceBill } from '../bills/recurrence';
-import { AppError } from '../errors';
+import { addHomeCurrency } from '../rates/addHomeCurrency';
+import { planVersionChange } from '../bills/planBillChanges';
+import { assertCurrencyAllowed } from '../accounts/editAccounts';
 import { putRecord } from '../ledger/changes';
 import type { ChangeSet, FileChange, LedgerCommit } from '../ledger/ledger';
 import { convertTransaction, getConversionContext } from '../rates/convertTransaction';
@@ -30,17 +30,12 @@ async function planTransaction(services: Dependencies, version: Transaction, com
     { ...version, updatedAt: clock.getNow().toISOString() },
     getConversionContext(services),
   );
-  const { bill: occurrence } = transaction;
-  const bill = occurrence && ledger.findRecord('bill', occurrence.id);
   const path = getReceiptPath(transaction.id);
   const blobId = await activity.findBlobId(commitId, path);
   const receipt: FileChange = { path, content: blobId === undefined ? undefined : { blobId } };
   return {
     message: `Restore ${describeTransaction(transaction)}`,
-    records: [
-      putRecord('transaction', transaction),
-      ...(bill ? [putRecord('bill', advanceBill(bill, occurrence.dueDate))] : []),
-    ],
+    records: planVersionChange(ledger, putRecord('transaction', transaction)),
     files: [receipt],
   };
 }
@@ -48,9 +43,7 @@ async function planTransaction(services: Dependencies, version: Transaction, com
 /** An account's currency and its archived state have rules that an earlier version must not bypass. */
 function adaptAccount(services: Dependencies, version: Account): Account {
   const current = services.ledger.findRecord('account', version.id);
-  if (current && current.currency !== version.currency && hasTransactions(services, version.id)) {
-    throw new AppError('accounts.currencyLocked');
-  }
+  assertCurrencyAllowed(services, current, version.currency);
   return { ...version, archived: version.archived && (current?.archived ?? true) };
 }
 
@@ -59,9 +52,16 @@ export function restoreVersion(
   services: Dependencies,
   { kind, record, commitId }: RecordVersion,
 ): Promise<LedgerCommit | undefined> {
-  return services.ledger.commitChanges(() => {
-    if (kind === 'transaction') return planTransaction(services, record as Transaction, commitId);
-    const restoredRecord = kind === 'account' ? adaptAccount(services, record as Account) : record;
-    return { message: `Restore ${kind}`, records: [putRecord<RecordKind>(kind, restoredRecord)] };
+  const { activity, ledger } = services;
+  return ledger.commitChanges(async () => {
+    const { homeCurrency } = ledger.getSettings();
+    const earlierCurrency = (await activity.findHomeCurrency(commitId)) ?? homeCurrency;
+    const version = earlierCurrency === homeCurrency ? record : addHomeCurrency(kind, record, earlierCurrency);
+    if (kind === 'transaction') return planTransaction(services, version as Transaction, commitId);
+    const restoredRecord = kind === 'account' ? adaptAccount(services, version as Account) : version;
+    return {
+      message: `Restore ${kind}`,
+      records: planVersionChange(ledger, putRecord<RecordKind>(kind, restoredRecord)),
+    };
   });
 }

@@ -36,6 +36,8 @@ export interface Activity {
   /** Each entry has the one change to that record. A page may be empty and still have a next one. */
   listRecordEntries(kind: RecordKind, id: string, cursor?: HistoryCursor): Promise<Page<ActivityEntry, HistoryCursor>>;
   findBlobId(commitId: string, path: string): Promise<string | undefined>;
+  /** Resolves to undefined if the commit has no valid `ledger.json`. */
+  findHomeCurrency(commitId: string): Promise<string | undefined>;
 }
 
 export interface ActivityServices {

@@ -1,6 +1,4 @@
-import { putRecord } from '../ledger/changes';
-import type { RecordChange } from '../ledger/ledger';
-import type { Budget, LedgerRecord, Transaction } from '../records/schemas';
+import type { LedgerRecord, Transaction } from '../records/schemas';
 import { hasSameUserFields, isSameValue } from '../records/userFields';
 import { findDefaultVersion } from '../sync/mergeRecord';
 import type { BackupRecord } from './readBackup';
@@ -23,16 +21,4 @@ export function getMergeOutcome(
   if (kind !== 'transaction') return isSameValue(current, findDefaultVersion(kind, current)) ? 'updated' : 'kept';
   const isNewer = Date.parse((record as Transaction).updatedAt) > Date.parse((current as Transaction).updatedAt);
   return isNewer ? 'updated' : 'kept';
-}
-
-/** A record that names no home currency is read in the ledger's, so it must name the backup's to be reconverted. */
-export function stateHomeCurrency(backupRecord: BackupRecord, homeCurrency: string): RecordChange {
-  const { kind, record } = backupRecord;
-  if (kind === 'transaction' && !('homeCurrency' in record)) {
-    return putRecord(kind, { ...(record as Transaction), homeCurrency });
-  }
-  if (kind === 'budget' && !('currency' in record)) {
-    return putRecord(kind, { ...(record as Budget), currency: homeCurrency });
-  }
-  return backupRecord;
 }

@@ -1,13 +1,15 @@
+import { addHomeCurrency } from '../rates/addHomeCurrency';
+import { advancePastPayments } from '../bills/recurrence';
 import { AppError } from '../errors';
-import { deleteRecord } from '../ledger/changes';
+import { deleteRecord, putRecord } from '../ledger/changes';
 import { buildCashAccount } from '../ledger/initializeLedger';
 import type { ChangeSet, InvalidFile, LedgerCommit, RecordChange } from '../ledger/ledger';
 import { RECEIPT_DIRECTORY, SETTINGS_PATH } from '../records/paths';
-import { FORMAT_VERSION } from '../records/schemas';
+import { FORMAT_VERSION, type LedgerRecord, type Bill } from '../records/schemas';
 import { isSameValue } from '../records/userFields';
 import { createYielder, type ProgressListener } from '../scheduling';
 import type { Services } from '../services';
-import { getMergeOutcome, type MergeOutcome, stateHomeCurrency } from './mergeBackupRecord';
+import { getMergeOutcome, type MergeOutcome } from './mergeBackupRecord';
 import type { Backup, BackupRecord } from './readBackup';
 
 type RestoreServices = Pick<Services, 'accounts' | 'archives' | 'ledger'>;
@@ -72,6 +74,33 @@ async function mergeRecords(
   return { records, problems };
 }
 
+/**
+ * A record keeps its bytes, unless it must name the backup's `differentHomeCurrency`, or is a bill for which only the
+ * other side has a payment.
+ */
+function planRecordChanges(
+  { ledger }: RestoreServices,
+  { added, updated }: RestorePlan['records'],
+  differentHomeCurrency: string | undefined,
+): RecordChange[] {
+  const addedIds = new Set(added.map(({ id }) => id));
+
+  function adaptRecord({ kind, record }: BackupRecord): LedgerRecord {
+    if (kind === 'bill') return advancePastPayments(record as Bill, (id) => !!ledger.findRecord('transaction', id));
+    return differentHomeCurrency ? addHomeCurrency(kind, record, differentHomeCurrency) : record;
+  }
+
+  const backupChanges = [...added, ...updated].map((backupRecord) => {
+    const record = adaptRecord(backupRecord);
+    return record === backupRecord.record ? backupRecord : putRecord(backupRecord.kind, record);
+  });
+  const billChanges = ledger.listRecords('bill').flatMap((bill) => {
+    const advancedBill = advancePastPayments(bill, (id) => addedIds.has(id));
+    return advancedBill === bill ? [] : putRecord('bill', advancedBill);
+  });
+  return [...backupChanges, ...billChanges];
+}
+
 /** Returns what restoring would change, which is also the preview. @throws AppError `backup.newerFormat` */
 export async function planRestore(services: RestoreServices, backup: Backup): Promise<RestorePlan> {
   const { archives, ledger } = services;
@@ -84,9 +113,10 @@ export async function planRestore(services: RestoreServices, backup: Backup): Pr
   const homeCurrency = records.kept.some(({ kind }) => kind === 'settings')
     ? ledger.getSettings().homeCurrency
     : backupCurrency;
-  const isCurrencyDifferent = backupCurrency !== undefined && backupCurrency !== homeCurrency;
-  const recordChanges = [...records.added, ...records.updated].map((record) =>
-    isCurrencyDifferent ? stateHomeCurrency(record, backupCurrency) : record,
+  const recordChanges = planRecordChanges(
+    services,
+    records,
+    backupCurrency === homeCurrency ? undefined : backupCurrency,
   );
   const attachments = backup.attachments.filter(({ path }) => !ledgerPaths.has(path));
   const receiptCount = attachments.filter(({ path }) => path.startsWith(`${RECEIPT_DIRECTORY}/`)).length;

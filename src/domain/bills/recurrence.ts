@@ -28,6 +28,13 @@ export function advanceBill(bill: Bill, dueDate: string): Bill {
     : { ...bill, isPaid: true };
 }
 
+/** Returns `bill` at its first occurrence with no payment, or `bill` itself if its due one has none. */
+export function advancePastPayments(bill: Bill, hasPayment: (paymentId: string) => boolean): Bill {
+  let current = bill;
+  while (!isBillClosed(current) && hasPayment(getPaymentId(current))) current = advanceBill(current, current.dueDate);
+  return current;
+}
+
 /** Returns `bill` after the payment for `dueDate` is deleted. Only the latest payment reopens it. */
 export function reopenBill(bill: Bill, dueDate: string): Bill {
   if (bill.repeat === 'none') return bill.dueDate === dueDate ? { ...bill, isPaid: undefined } : bill;

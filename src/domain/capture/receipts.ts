@@ -2,11 +2,10 @@ import type { Draft } from '../drafts/draft';
 import { writeDraftMedia } from '../drafts/draftMedia';
 import { editDraft } from '../drafts/manageDrafts';
 import { AppError } from '../errors';
-import { getRecord, putRecord } from '../ledger/changes';
+import { getRecord } from '../ledger/changes';
 import type { LedgerCommit } from '../ledger/ledger';
-import { getReceiptPath } from '../records/paths';
 import type { Services } from '../services';
-import { describeTransaction } from '../transactions/editTransactions';
+import { planReceiptChange } from '../transactions/editTransactions';
 import { toJpegDataUri } from './encodeReceipt';
 
 /** `draft` is the whole draft, because a manual entry is not stored before its first edit. */
@@ -52,30 +51,14 @@ async function setDraftReceipt(services: ReceiptServices, draft: Draft, receipt?
   if (previousPath) await services.fileSystem.deletePath(previousPath);
 }
 
-function setTransactionReceipt(
-  { clock, ledger }: ReceiptServices,
-  id: string,
-  receipt?: Uint8Array,
-): Promise<LedgerCommit | undefined> {
-  return ledger.commitChanges(() => {
-    const transaction = getRecord(ledger, 'transaction', id);
-    const path = getReceiptPath(id);
-    const updatedAt = clock.getNow().toISOString();
-    return {
-      message: `${receipt ? 'Attach receipt to' : 'Remove receipt from'} ${describeTransaction(transaction)}`,
-      records: [putRecord('transaction', { ...transaction, receiptPath: receipt && path, updatedAt })],
-      // A file at any other `receiptPath` was put there by the user, and stays.
-      files: [{ path, content: receipt }],
-    };
-  });
-}
-
 /** Attaches or replaces the receipt of `owner`, or removes it if `receipt` is undefined. A draft makes no commit. */
 export function setReceipt(
   services: ReceiptServices,
   { owner, receipt }: { owner: ReceiptOwner; receipt: Uint8Array | undefined },
 ): Promise<LedgerCommit | undefined> {
-  return 'draft' in owner
-    ? setDraftReceipt(services, owner.draft, receipt)
-    : setTransactionReceipt(services, owner.transactionId, receipt);
+  if ('draft' in owner) return setDraftReceipt(services, owner.draft, receipt);
+  const { ledger } = services;
+  return ledger.commitChanges(() =>
+    planReceiptChange(services, getRecord(ledger, 'transaction', owner.transactionId), receipt),
+  );
 }

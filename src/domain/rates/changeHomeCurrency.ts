@@ -11,7 +11,7 @@ import type { Rate } from './rateCache';
 import { listCurrentRequests } from './rateRequests';
 import type { RateRequest } from './services';
 
-type Dependencies = Pick<Services, 'conversions' | 'downloadRates' | 'ledger' | 'rates' | 'today'>;
+type Dependencies = Pick<Services, 'budgets' | 'conversions' | 'downloadRates' | 'ledger' | 'rates' | 'today'>;
 
 /** The share of the whole change's time that converting takes. The commit takes the rest. */
 const CONVERSION_SHARE = 0.15;
@@ -35,11 +35,12 @@ function getCurrentRequest({ rates, today }: Dependencies, base: string, quote: 
   };
 }
 
-/** A limit converts at the current rate, or at that of its last day if it has ended. */
+/** A limit converts at the current rate, or at that of its last day if it has ended or a later limit replaced it. */
 function getBudgetRequest(services: Dependencies, budget: Budget, quote: string): RateRequest {
   const { homeCurrency, monthStartDay } = services.ledger.getSettings();
   const { base, date } = getCurrentRequest(services, budget.currency ?? homeCurrency, quote);
-  const endDate = budget.endMonth ? getMonthRange(budget.endMonth, monthStartDay).endDate : date;
+  const { endMonth } = services.budgets.listPeriods().find((period) => period.budget.id === budget.id) ?? budget;
+  const endDate = endMonth ? getMonthRange(endMonth, monthStartDay).endDate : date;
   return { base, quote, date: endDate < date ? endDate : date };
 }
 

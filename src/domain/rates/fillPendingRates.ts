@@ -1,3 +1,4 @@
+import { hasSameUserFields } from '../records/userFields';
 import { AppError } from '../errors';
 import { getRecord, putRecord } from '../ledger/changes';
 import type { ChangeSet, LedgerCommit } from '../ledger/ledger';
@@ -29,12 +30,20 @@ async function planConversions(services: Dependencies): Promise<ChangeSet> {
   const yieldIfDue = createYielder();
   for (const item of conversions.listIncompleteItems()) {
     const requests = listItemRequests(item, context);
-    if (requests.length === 0 || requests.some(({ base, quote, date }) => rates.findRate(base, quote, date))) {
+    const isChargedInHomeCurrency =
+      item.hasAccountAmount && context.findAccountCurrency(item.accountId) === context.homeCurrency;
+    const needsNoRate = requests.length === 0 || isChargedInHomeCurrency;
+    if (needsNoRate || requests.some(({ base, quote, date }) => rates.findRate(base, quote, date))) {
       records.push(putRecord('transaction', convertTransaction(getRecord(ledger, 'transaction', item.id), context)));
     }
     await yieldIfDue();
   }
-  return { message: 'Fill exchange rates', records };
+  // One change to the user's fields of a record in conflict would have the whole commit refused.
+  const conflictIds = new Set(ledger.listConflictIds());
+  const allowedRecords = records.filter(
+    ({ kind, id, record }) => !conflictIds.has(id) || hasSameUserFields(kind, ledger.findRecord(kind, id), record),
+  );
+  return { message: 'Fill exchange rates', records: allowedRecords };
 }
 
 /**

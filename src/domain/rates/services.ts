@@ -15,9 +15,14 @@ export interface ConversionItem {
   date: string;
 }
 
+export interface IncompleteItem extends ConversionItem {
+  /** Its amount in the account's currency is known. */
+  hasAccountAmount: boolean;
+}
+
 export interface ConversionQueries {
   /** Lists the transactions whose conversion is missing, provisional or in an earlier home currency. */
-  listIncompleteItems(): ConversionItem[];
+  listIncompleteItems(): IncompleteItem[];
   listAllItems(): ConversionItem[];
 }
 

@@ -61,3 +61,11 @@ export function isSameValue(left: unknown, right: unknown): boolean {
 export function hasSameUserFields(kind: RecordKind, left?: LedgerRecord, right?: LedgerRecord): boolean {
   return isSameValue(left && getUserFields(kind, left), right && getUserFields(kind, right));
 }
+
+/** Lists the user's fields in which two versions differ. */
+export function listDifferingFields(kind: RecordKind, left: LedgerRecord, right: LedgerRecord): string[] {
+  const [leftFields, rightFields] = [getUserFields(kind, left), getUserFields(kind, right)];
+  return Object.keys({ ...leftFields, ...rightFields }).filter(
+    (field) => !isSameValue(leftFields[field], rightFields[field]),
+  );
+}

@@ -1,7 +1,7 @@
 import { type ConversionContext, reconvertTransaction } from '../rates/convertTransaction';
 import { findRecordProblem } from '../records/recordFiles';
 import type { LedgerRecord, RecordKind, Transaction } from '../records/schemas';
-import { getUserFields, isSameValue, MONEY_FIELDS } from '../records/userFields';
+import { MONEY_FIELDS, listDifferingFields } from '../records/userFields';
 import type { MergeVersions } from './mergeRecord';
 
 /** Fields that are only valid together, so they are taken from one side. */
@@ -16,13 +16,6 @@ const FIELD_GROUPS: Record<RecordKind, (readonly string[])[]> = {
   category: [],
   settings: [],
 };
-
-export function listDifferingFields(kind: RecordKind, left: LedgerRecord, right: LedgerRecord): string[] {
-  const [leftFields, rightFields] = [getUserFields(kind, left), getUserFields(kind, right)];
-  return Object.keys({ ...leftFields, ...rightFields }).filter(
-    (field) => !isSameValue(leftFields[field], rightFields[field]),
-  );
-}
 
 /** Like `listDifferingFields`, with every other field of their groups. */
 function listAffectedFields(kind: RecordKind, left: LedgerRecord, right: LedgerRecord): string[] {

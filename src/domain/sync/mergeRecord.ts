@@ -40,6 +40,8 @@ function isDuplicateEntry({ base, local, remote }: MergeVersions<Transaction>, i
   if (base || !local || !remote) return false;
   // In a union an equal `createdAt` is one entry that a side has edited, not two entries.
   if (isUnion && local.createdAt === remote.createdAt && local.createdBy === remote.createdBy) return false;
+  // A transfer also stands for a row of its other account, which the remote's version would drop.
+  if (local.transfer && !isSameValue(local.transfer, remote.transfer)) return false;
   return (
     [local, remote].every(({ bill, source }) => bill !== undefined || source === 'import') &&
     new Decimal(local.amount).equals(remote.amount) &&

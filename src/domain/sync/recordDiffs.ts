@@ -1,5 +1,6 @@
+import { getRecordKey, listReferencedKeys } from '../records/references';
 import { buildCashAccount } from '../ledger/initializeLedger';
-import type { Account, LedgerRecord, RecordKind, Transaction } from '../records/schemas';
+import type { Account, LedgerRecord, RecordKind } from '../records/schemas';
 import { hasSameUserFields, isSameValue } from '../records/userFields';
 import { findDefaultVersion, isArchived } from './mergeRecord';
 
@@ -17,31 +18,12 @@ export interface RecordDiff {
   hasInvalidFile: boolean;
 }
 
-export function getRecordKey({ kind, id }: { kind: RecordKind; id: string }): string {
-  return `${kind}/${id}`;
-}
-
 export function isDeletion({ before, after, hasInvalidFile }: RecordDiff): boolean {
   return before !== undefined && after === undefined && !hasInvalidFile;
 }
 
 export function isMassDeletion(deletedCount: number, recordCount: number): boolean {
   return deletedCount > MAX_UNCONFIRMED_DELETION_COUNT && deletedCount > recordCount * MAX_UNCONFIRMED_DELETION_SHARE;
-}
-
-export function findReceiptPath(kind: RecordKind, record: LedgerRecord | undefined): string | undefined {
-  return kind === 'transaction' ? (record as Transaction | undefined)?.receiptPath : undefined;
-}
-
-function listReferencedKeys(kind: RecordKind, record: LedgerRecord): string[] {
-  const { accountId, categoryId } = record as Partial<Transaction>;
-  const { transfer, splits = [] }: Partial<Transaction> = kind === 'transaction' ? (record as Transaction) : {};
-  const accountIds = [accountId, transfer?.accountId];
-  const categoryIds = [categoryId, ...splits.map((split) => split.categoryId)];
-  return [
-    ...accountIds.flatMap((id) => (id ? getRecordKey({ kind: 'account', id }) : [])),
-    ...categoryIds.flatMap((id) => (id ? getRecordKey({ kind: 'category', id }) : [])),
-  ];
 }
 
 /** Returns the keys of the accounts and categories named by the records that a person added or edited. */

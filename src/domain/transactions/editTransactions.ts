@@ -1,6 +1,7 @@
+import { FormError } from '../forms';
 import { reopenBill } from '../bills/recurrence';
 import { deleteRecord, getRecord, putRecord } from '../ledger/changes';
-import type { LedgerCommit } from '../ledger/ledger';
+import type { ChangeSet, LedgerCommit } from '../ledger/ledger';
 import {
   type ConversionContext,
   convertTransaction,
@@ -9,9 +10,9 @@ import {
 } from '../rates/convertTransaction';
 import { getReceiptPath } from '../records/paths';
 import type { Transaction } from '../records/schemas';
-import { getUserFields, hasSameUserFields, isSameValue, MONEY_FIELDS, USER_RATE_SOURCE } from '../records/userFields';
+import { hasSameUserFields, MONEY_FIELDS, USER_RATE_SOURCE, listDifferingFields } from '../records/userFields';
 import type { Services } from '../services';
-import type { TransactionFields } from './transactionForm';
+import { type TransactionFields, parseTransactionForm, toFormValues } from './transactionForm';
 
 export type NewTransaction = TransactionFields &
   Pick<Transaction, 'id' | 'source' | 'receiptPath' | 'bill' | 'importId'>;
@@ -49,13 +50,20 @@ export function applyFields(original: Transaction, fields: TransactionFields, co
   );
 }
 
+/** Returns what saving the untouched form gives, which for a hand-written file is not always `original`. */
+function getUneditedVersion(original: Transaction, context: ConversionContext): Transaction {
+  try {
+    const fields = parseTransactionForm(toFormValues(original, '.'), { ...context, decimalMark: '.', original });
+    return applyFields(original, fields, context);
+  } catch (error) {
+    if (!(error instanceof FormError)) throw error;
+    return original;
+  }
+}
+
 /** Applies to `current` only what the user changed, so that an edit which a sync brought in meanwhile survives. */
 function rebaseEdit(current: Transaction, original: Transaction, edited: Transaction): Transaction {
-  const originalFields = getUserFields('transaction', original);
-  const editedFields = getUserFields('transaction', edited);
-  const names = Object.keys({ ...originalFields, ...editedFields }).filter(
-    (name) => !isSameValue(originalFields[name], editedFields[name]),
-  );
+  const names = listDifferingFields('transaction', original, edited);
   if (names.some((name) => MONEY_FIELDS.includes(name))) names.push(...MONEY_FIELDS);
   return { ...current, ...Object.fromEntries(names.map((name) => [name, Reflect.get(edited, name)])) };
 }
@@ -70,7 +78,7 @@ export function updateTransaction(
     const context = getConversionContext(services);
     const current = getRecord(ledger, 'transaction', original.id);
     const edited = reconvertTransaction(
-      rebaseEdit(current, original, applyFields(original, fields, context)),
+      rebaseEdit(current, getUneditedVersion(original, context), applyFields(original, fields, context)),
       current,
       context,
     );
@@ -80,6 +88,22 @@ export function updateTransaction(
       records: isUnchanged ? [] : [putRecord('transaction', { ...edited, updatedAt: clock.getNow().toISOString() })],
     };
   });
+}
+
+/** Attaches or replaces the receipt of `transaction`, or removes it if `receipt` is undefined. */
+export function planReceiptChange(
+  { clock }: Pick<Services, 'clock'>,
+  transaction: Transaction,
+  receipt: Uint8Array | undefined,
+): ChangeSet {
+  const path = getReceiptPath(transaction.id);
+  const updatedAt = clock.getNow().toISOString();
+  return {
+    message: `${receipt ? 'Attach receipt to' : 'Remove receipt from'} ${describeTransaction(transaction)}`,
+    records: [putRecord('transaction', { ...transaction, receiptPath: receipt && path, updatedAt })],
+    // A file at any other `receiptPath` was put there by the user, and stays.
+    files: [{ path, content: receipt }],
+  };
 }
 
 /** Also deletes the transaction's receipt, and reopens the bill whose latest payment it is. */

@@ -1,5 +1,5 @@
 // What a transaction does to totals and balances. Every figure in the app is a sum of these entries.
-import { allocateMinorUnits, toMinorUnits } from '../money/amounts';
+import { allocateMinorUnits, toMinorUnits, getAbsoluteAmount } from '../money/amounts';
 import type { LedgerSettings, Transaction } from '../records/schemas';
 
 export const NO_CATEGORY_ID = '';
@@ -43,7 +43,9 @@ export function getTransactionType({ kind, amount }: Pick<Transaction, 'kind' | 
 export function getHomeMinor(transaction: Transaction, homeCurrency: string): number | null {
   if (transaction.currency === homeCurrency) return toMinorUnits(transaction.amount, homeCurrency);
   if (transaction.homeAmount === null || (transaction.homeCurrency ?? homeCurrency) !== homeCurrency) return null;
-  const homeMinor = toMinorUnits(transaction.homeAmount, homeCurrency);
+  // `amount` gives the direction, because a hand-written file may state `homeAmount` without its sign.
+  const sign = transaction.amount.startsWith('-') ? '-' : '';
+  const homeMinor = toMinorUnits(sign + getAbsoluteAmount(transaction.homeAmount), homeCurrency);
   return Number.isSafeInteger(homeMinor) ? homeMinor : null;
 }
 

@@ -1,3 +1,4 @@
+import { resolveFirstConflict } from '../../../../test/utils/resolveFirstConflict';
 import { createHousehold, syncDevices } from '../../../../test/fakeRemote/connectDevices';
 import {
   addReceiptTransaction,
@@ -9,12 +10,11 @@ import {
   listPayees,
   removeRecord,
 } from '../../../../test/fakeRemote/householdRecords';
-import { launchDevice, type TestDevice } from '../../../../test/utils/createTestDevice';
+import { launchDevice } from '../../../../test/utils/createTestDevice';
 import { runGit } from '../../../../test/utils/git';
 import { fileTransaction } from '../../../../test/utils/records';
 import { SETTINGS_ID } from '../../../domain/records/paths';
 import type { Transaction } from '../../../domain/records/schemas';
-import type { ConflictChoice } from '../../../domain/sync/conflicts';
 
 /** Ada's change reaches the remote first, so Ben's device has the conflict. An undefined change is a deletion. */
 async function createConflict(theirs: Partial<Transaction> | undefined, mine: Partial<Transaction> | undefined) {
@@ -24,10 +24,6 @@ async function createConflict(theirs: Partial<Transaction> | undefined, mine: Pa
   await (mine ? editRecord(second, 'transaction', id, mine) : removeRecord(second, 'transaction', id));
   await syncDevices(first, second);
   return household;
-}
-
-function resolveFirstConflict({ services: { sync } }: TestDevice, choice: ConflictChoice) {
-  return sync.resolveConflict(sync.listConflicts()[0]!, choice);
 }
 
 describe('a conflict', () => {

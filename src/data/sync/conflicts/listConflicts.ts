@@ -1,8 +1,8 @@
 import { getConversionContext } from '../../../domain/rates/convertTransaction';
 import { parseValidRecordFile } from '../../../domain/records/recordFiles';
 import type { LedgerRecord } from '../../../domain/records/schemas';
-import { hasSameUserFields } from '../../../domain/records/userFields';
-import { combineVersions, listDifferingFields } from '../../../domain/sync/combineVersions';
+import { hasSameUserFields, listDifferingFields } from '../../../domain/records/userFields';
+import { combineVersions } from '../../../domain/sync/combineVersions';
 import type { Conflict, ConflictVersion } from '../../../domain/sync/conflicts';
 import type { MergeVersions } from '../../../domain/sync/mergeRecord';
 import { conflicts } from '../../database/schema/conflicts';

@@ -1,25 +1,31 @@
+import { getReceiptPath } from '../../../domain/records/paths';
+import { planVersionChange } from '../../../domain/bills/planBillChanges';
+import { findReceiptPath } from '../../../domain/records/references';
 import { AppError } from '../../../domain/errors';
 import type { FileChange } from '../../../domain/ledger/ledger';
 import type { LedgerRecord } from '../../../domain/records/schemas';
 import { hasSameUserFields } from '../../../domain/records/userFields';
 import type { Conflict, ConflictChoice } from '../../../domain/sync/conflicts';
-import { findReceiptPath } from '../../../domain/sync/recordDiffs';
 import { stageChangeSet } from '../../ledger/stageChangeSet';
 import type { SyncContext } from '../syncContext';
 import { describeConflict, listOpenConflicts, type StoredConflict } from './listConflicts';
 import { deleteConflict } from './storeConflicts';
 
-/** Gives `record` its receipt back, and deletes one that only the replaced version named. */
+/** Gives `record` its receipt back, and deletes one that the app stored and that only the replaced version named. */
 async function listReceiptChanges(
   { ledger }: SyncContext,
-  { kind, versions, localReceiptBlobId }: StoredConflict,
+  { kind, recordId, versions, localReceiptBlobId }: StoredConflict,
   record: LedgerRecord | undefined,
+  choice: ConflictChoice,
 ): Promise<FileChange[]> {
-  const oldPath = findReceiptPath(kind, versions.remote);
-  const newPath = findReceiptPath(kind, record);
-  const changes: FileChange[] = oldPath && oldPath !== newPath ? [{ path: oldPath, content: undefined }] : [];
-  if (newPath && localReceiptBlobId && !(await ledger.findBlobId(newPath))) {
-    changes.push({ path: newPath, content: { blobId: localReceiptBlobId } });
+  if (choice === 'theirs') return [];
+  const ownPath = getReceiptPath(recordId);
+  const path = findReceiptPath(kind, record);
+  const isDropped = path !== ownPath && findReceiptPath(kind, versions.remote) === ownPath;
+  const changes: FileChange[] = isDropped ? [{ path: ownPath, content: undefined }] : [];
+  const replacesImage = choice === 'mine' && path === ownPath;
+  if (path && localReceiptBlobId && (replacesImage || !(await ledger.findBlobId(path)))) {
+    changes.push({ path, content: { blobId: localReceiptBlobId } });
   }
   return changes;
 }
@@ -33,18 +39,19 @@ function buildCommitMessage({ kind, versions }: StoredConflict): string {
 async function stageChoice(
   context: SyncContext,
   conflict: StoredConflict,
-  choice: 'mine' | 'both',
+  choice: ConflictChoice,
 ): Promise<string | undefined> {
-  const { kind, id, mine, combinedRecord, invalidFilePath } = describeConflict(context, conflict);
+  const { kind, id, mine, theirs, combinedRecord, invalidFilePath } = describeConflict(context, conflict);
+  if (choice === 'theirs' && (invalidFilePath || context.ledger.isReadOnly())) return undefined;
   if (context.ledger.isReadOnly()) throw new AppError('ledger.readOnly');
   if (invalidFilePath) throw new AppError('ledger.pathOccupied', { path: invalidFilePath });
   if (choice === 'both' && !combinedRecord) throw new AppError('sync.conflictChanged');
 
-  const record = choice === 'both' ? combinedRecord : mine.record;
+  const record = { mine: mine.record, theirs: theirs.record, both: combinedRecord }[choice];
   const changeSet = {
     message: buildCommitMessage(conflict),
-    records: [{ kind, id, record }],
-    files: await listReceiptChanges(context, conflict, record),
+    records: planVersionChange(context.ledger, { kind, id, record }),
+    files: await listReceiptChanges(context, conflict, record, choice),
   };
   return (await stageChangeSet(context.store, changeSet, context.getAuthor()))?.commitId;
 }
@@ -60,7 +67,7 @@ export function resolveConflict(context: SyncContext, shown: Conflict, choice: C
     if (!hasSameUserFields(conflict.kind, conflict.versions.remote, shown.theirs.record)) {
       throw new AppError('sync.conflictChanged');
     }
-    const commitId = choice === 'theirs' ? undefined : await stageChoice(context, conflict, choice);
+    const commitId = await stageChoice(context, conflict, choice);
     if (commitId) await moveHead(commitId);
     await deleteConflict(store, conflict);
   });

@@ -1,8 +1,8 @@
 // Every function here needs the ledger's write lock, under which the index is known to reflect the head.
+import { findReceiptPath } from '../../../domain/records/references';
 import { and, eq, type SQL } from 'drizzle-orm';
 
 import { serializeRecord } from '../../../domain/records/recordFiles';
-import { findReceiptPath } from '../../../domain/sync/recordDiffs';
 import { writeDurably } from '../../database/openDatabase';
 import { conflicts } from '../../database/schema/conflicts';
 import { readCommit } from '../../git/commits';

@@ -1,14 +1,9 @@
+import { getRecordKey } from '../../../domain/records/references';
 import { validate as isUuid } from 'uuid';
 
 import { groupItems } from '../../../domain/collections';
 import { getRecordKind } from '../../../domain/records/paths';
-import {
-  getRecordKey,
-  isRemoval,
-  listRemovalsInUse,
-  listUnusedDefaults,
-  type RecordDiff,
-} from '../../../domain/sync/recordDiffs';
+import { isRemoval, listRemovalsInUse, listUnusedDefaults, type RecordDiff } from '../../../domain/sync/recordDiffs';
 import type { PathChange } from '../../git/diffTrees';
 import { getIdFromPath, type RecordFileReader, type RecordLocation } from './recordFileReader';
 

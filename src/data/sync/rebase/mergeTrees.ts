@@ -1,3 +1,4 @@
+import { findReceiptPath, getRecordKey } from '../../../domain/records/references';
 import { type ConversionContext, getConversionContext } from '../../../domain/rates/convertTransaction';
 import {
   getReceiptPath,
@@ -9,7 +10,6 @@ import {
 import type { LedgerSettings } from '../../../domain/records/schemas';
 import { createYielder } from '../../../domain/scheduling';
 import type { MergeVersions } from '../../../domain/sync/mergeRecord';
-import { findReceiptPath, getRecordKey } from '../../../domain/sync/recordDiffs';
 import { diffTrees, type PathChange } from '../../git/diffTrees';
 import type { TreeEdit } from '../../git/treeStore';
 import type { SyncContext } from '../syncContext';

@@ -1,7 +1,8 @@
+import { getRecordKey } from '../../../domain/records/references';
 import { getRecordId, getRecordKind, getRecordPath } from '../../../domain/records/paths';
 import type { LedgerRecord, RecordKind } from '../../../domain/records/schemas';
 import { createYielder } from '../../../domain/scheduling';
-import { getRecordKey, type RecordDiff } from '../../../domain/sync/recordDiffs';
+import type { RecordDiff } from '../../../domain/sync/recordDiffs';
 import type { FileVersion, PathChange } from '../../git/diffTrees';
 import { isFileMode } from '../../git/treeFormat';
 import { parseRecordBlob } from '../../ledger/projectCommit';
