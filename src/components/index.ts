@@ -5,6 +5,7 @@ export { IconButton } from './controls/IconButton';
 export { MonthStepper } from './controls/MonthStepper';
 export { SegmentedControl } from './controls/SegmentedControl';
 export { type LabeledAction, Touchable } from './controls/Touchable';
+export { AppMark } from './feedback/AppMark';
 export { Banner, type BannerProps } from './feedback/Banner';
 export { EmptyState } from './feedback/EmptyState';
 export { ErrorState } from './feedback/ErrorState';
@@ -12,19 +13,26 @@ export { Illustration } from './feedback/Illustration';
 export { InlineError } from './feedback/InlineError';
 export { ProgressBar } from './feedback/ProgressBar';
 export { ProgressView, Spinner } from './feedback/ProgressView';
-export { Skeleton, SkeletonRows } from './feedback/Skeleton';
+export { SkeletonRows } from './feedback/Skeleton';
 export { ToastProvider } from './feedback/ToastProvider';
 export { AmountField } from './fields/AmountField';
 export { ChoiceField } from './fields/ChoiceField';
-export { DateField } from './fields/DateField';
 export { HeroAmountField } from './fields/HeroAmountField';
 export { SearchField } from './fields/SearchField';
 export { TextField } from './fields/TextField';
-export { FormAmountField, FormHeroAmountField } from './form/FormAmountFields';
-export { FormChoiceField, FormDateField, FormSwitchRow, FormTextField } from './form/FormFields';
+export {
+  FormAmountField,
+  FormChoiceField,
+  FormDateField,
+  FormHeroAmountField,
+  FormSwitchRow,
+  FormTextField,
+} from './form/FormFields';
+export { FormMultiChoiceField } from './form/FormMultiChoiceField';
 export { Card, CardItem, Divider, RowCard } from './layout/Card';
 export { Header, LargeHeader } from './layout/Header';
 export { FixedScreen, ListScreen, Screen } from './layout/Screen';
+export { ScreenIntroduction } from './layout/ScreenIntroduction';
 export { SectionHeader } from './layout/SectionHeader';
 export { Row, Stack } from './layout/Stack';
 export { SummaryCard } from './layout/SummaryCard';
@@ -32,12 +40,12 @@ export { TabBar } from './layout/TabBar';
 export { useIsTextLarge } from './layout/useIsTextLarge';
 export { FieldRow } from './rows/FieldRow';
 export { ListRow, type ListRowProps } from './rows/ListRow';
-export { type SwipeAction, SwipeRow } from './rows/SwipeRow';
+export { SwipeRow } from './rows/SwipeRow';
 export { SwitchRow } from './rows/SwitchRow';
 export { ConfirmSheet } from './sheets/ConfirmSheet';
 export { CurrencyList, CurrencyPicker } from './sheets/CurrencyPicker';
-export { DateSheet } from './sheets/DateSheet';
 export { LeaveConfirmationSheet } from './sheets/LeaveConfirmationSheet';
+export { ListSheet } from './sheets/ListSheet';
 export type { PickerOption } from './sheets/OptionList';
 export { MultiPickerSheet, PickerSheet } from './sheets/PickerSheet';
 export { Sheet } from './sheets/Sheet';

@@ -1,29 +1,19 @@
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { LedgerCommit } from '../domain/ledger/ledger';
-import { undoCommit } from '../domain/ledger/undoCommit';
 import { useServices } from './useServices';
 import { useToast } from './useToast';
+import { useUndoCommit } from './useUndoCommit';
 
 /** Returns the function that confirms a saved change with a haptic tick and a toast that offers Undo. */
 export function useCommitToast(): (message: string, commit: LedgerCommit | undefined) => void {
   const { t } = useTranslation();
-  const services = useServices();
+  const { system } = useServices();
   const showToast = useToast();
+  const undoCommit = useUndoCommit();
 
-  return useCallback(
-    (message, commit) => {
-      async function undoChange(change: LedgerCommit): Promise<void> {
-        const { skippedCount } = await undoCommit(services, change);
-        showToast({
-          message: skippedCount > 0 ? t('ledger.undo.skipped', { count: skippedCount }) : t('ledger.undo.done'),
-        });
-      }
-
-      services.system.playHaptic('success');
-      showToast({ message, action: commit && { label: t('common.actions.undo'), onPress: () => undoChange(commit) } });
-    },
-    [services, showToast, t],
-  );
+  return (message, commit) => {
+    system.playHaptic('success');
+    showToast({ message, action: commit && { label: t('common.actions.undo'), onPress: () => undoCommit(commit) } });
+  };
 }

@@ -51,7 +51,7 @@ export function createFormatter({ preferences, deviceLocale, today }: FormatterO
     locale,
     decimalMark,
     today,
-    ...createNumberFormatter(moneyStyle, locale, t),
+    ...createNumberFormatter(moneyStyle, locale),
     ...createDateFormatter({ locale, dateOrder, today, t }),
   };
 }

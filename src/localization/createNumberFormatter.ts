@@ -1,8 +1,5 @@
-import type { TFunction } from 'i18next';
-
 import { Decimal } from '../domain/money/amounts';
 import {
-  formatCompactMoney,
   formatDecimal,
   formatSign,
   getCurrencySymbol,
@@ -17,8 +14,6 @@ import {
 export interface NumberFormatter {
   formatMoney(minorUnits: number, currency: string, options?: MoneyOptions): string;
   getMoneyParts(minorUnits: number, currency: string, options?: MoneyOptions): MoneyParts;
-  /** For chart axes: "£1.2k". */
-  formatCompactMoney(minorUnits: number, currency: string): string;
   /** `percent` is 67 for "67%". It is rounded to an integer. */
   formatPercent(percent: number, options?: Pick<MoneyOptions, 'sign'>): string;
   formatCount(count: number): string;
@@ -42,15 +37,13 @@ function readCurrencyName(currency: string, locale: string): string {
   return name.charAt(0).toUpperCase() + name.slice(1);
 }
 
-export function createNumberFormatter(style: MoneyStyle, locale: string, t: TFunction): NumberFormatter {
+export function createNumberFormatter(style: MoneyStyle, locale: string): NumberFormatter {
   const currencyNames: Record<string, string> = {};
-  const unitLabels = [t('money.units.thousand'), t('money.units.million'), t('money.units.billion')];
   const percentSuffix = style.symbolPosition === 'after' ? `${NO_BREAK_SPACE}%` : '%';
 
   return {
     formatMoney: (minorUnits, currency, options) => joinMoneyParts(getMoneyParts(minorUnits, currency, style, options)),
     getMoneyParts: (minorUnits, currency, options) => getMoneyParts(minorUnits, currency, style, options),
-    formatCompactMoney: (minorUnits, currency) => formatCompactMoney(minorUnits, currency, style, unitLabels),
     formatPercent(percent, options) {
       const magnitude = Math.round(Math.abs(percent));
       const sign = formatSign(Math.sign(percent) * magnitude, options?.sign);

@@ -1,10 +1,12 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
-import { useForm } from 'react-hook-form';
 
+import { parseFields } from '../../domain/forms';
+import { parsePositiveAmount } from '../../domain/money/parseAmount';
 import { useAction } from '../../hooks/useAction';
 import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation';
+import { useParsedForm } from '../../hooks/useParsedForm';
 import { Button, FormChoiceField, FormHeroAmountField, Header, LeaveConfirmationSheet, Screen, Text } from '..';
 import { pressButton, renderComponent } from './renderComponent';
 
@@ -15,10 +17,13 @@ const ACCOUNT_OPTIONS = [
 ];
 
 function Editor({ onSave }: { onSave(values: object): Promise<void> }) {
-  const { control, handleSubmit, formState } = useForm({ defaultValues: { amount: '', account: 'cash' } });
+  const { control, formState, submitFields } = useParsedForm({ amount: '', account: 'cash' }, (values) => {
+    parseFields({ amount: () => parsePositiveAmount(values.amount, 'GBP', '.') });
+    return values;
+  });
   const confirmation = useLeaveConfirmation(formState.isDirty);
-  const save = useAction(
-    handleSubmit(async (values) => {
+  const save = useAction(() =>
+    submitFields(async (values) => {
       await onSave(values);
       confirmation.leaveScreen();
     }),

@@ -16,7 +16,7 @@ import { Text } from '../text/Text';
 import { layOutBars } from './geometry';
 import { useMeasuredWidth } from './useMeasuredWidth';
 
-export interface BarColumn {
+interface BarColumn {
   label: string;
   /** The column's full name and its values. */
   accessibilityLabel: string;

@@ -1,4 +1,4 @@
-export { BarChart, type BarColumn } from './BarChart';
+export { BarChart } from './BarChart';
 export { layOutBars } from './geometry';
 export { LineChart } from './LineChart';
 export { ShareBar } from './ShareBar';

@@ -10,12 +10,10 @@ import { IconButton } from './IconButton';
 interface MonthStepperProps {
   month: string;
   monthStartDay: number;
-  minMonth?: string;
-  maxMonth?: string;
   onChange(month: string): void;
 }
 
-export function MonthStepper({ month, monthStartDay, minMonth, maxMonth, onChange }: MonthStepperProps): ReactElement {
+export function MonthStepper({ month, monthStartDay, onChange }: MonthStepperProps): ReactElement {
   const { t } = useTranslation();
   const { formatMonth } = useFormatter();
   return (
@@ -23,7 +21,7 @@ export function MonthStepper({ month, monthStartDay, minMonth, maxMonth, onChang
       <IconButton
         icon="chevron-back"
         label={t('common.dates.previousMonth')}
-        isDisabled={minMonth !== undefined && month <= minMonth}
+
         onPress={() => onChange(shiftMonth(month, -1))}
       />
       <Text variant="section" align="center" aria-live="polite">
@@ -32,7 +30,7 @@ export function MonthStepper({ month, monthStartDay, minMonth, maxMonth, onChang
       <IconButton
         icon="chevron-forward"
         label={t('common.dates.nextMonth')}
-        isDisabled={maxMonth !== undefined && month >= maxMonth}
+
         onPress={() => onChange(shiftMonth(month, 1))}
       />
     </Row>

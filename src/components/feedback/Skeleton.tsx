@@ -6,7 +6,7 @@ import { createThemedStyles, RADII, SIZES } from '../../theme';
 import { RowCard } from '../layout/Card';
 import { Row, Stack } from '../layout/Stack';
 
-export function Skeleton({ width = '100%', height = 12 }: { width?: DimensionValue; height?: number }): ReactElement {
+function Skeleton({ width = '100%', height = 12 }: { width?: DimensionValue; height?: number }): ReactElement {
   const styles = useStyles();
   return <View style={[styles.block, { width, height }]} />;
 }

@@ -1,5 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
+import { useDisclosure } from '../../hooks/useDisclosure';
 import { FieldRow, type FieldRowProps } from '../rows/FieldRow';
 import type { OptionSourceProps } from '../sheets/OptionList';
 import { PickerSheet } from '../sheets/PickerSheet';
@@ -21,7 +22,7 @@ export function ChoiceField<Value>({
   onChange,
   ...rowProps
 }: ChoiceFieldProps<Value>): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+  const { openSheet, sheetProps } = useDisclosure();
   const selectedOption = options.find((option) => option.value === value);
   return (
     <>
@@ -29,17 +30,16 @@ export function ChoiceField<Value>({
         isMissing={!selectedOption && !rowProps.placeholder}
         {...rowProps}
         value={selectedOption?.label}
-        onPress={() => setIsOpen(true)}
+        onPress={openSheet}
       />
       <PickerSheet
-        isOpen={isOpen}
+        {...sheetProps}
         title={rowProps.label}
         options={options}
         emptyMessage={emptyMessage}
         isSearchable={isSearchable}
         value={value}
         onSelect={onChange}
-        onClose={() => setIsOpen(false)}
       />
     </>
   );

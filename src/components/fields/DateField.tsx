@@ -1,5 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
+import { useDisclosure } from '../../hooks/useDisclosure';
 import { useFormatter } from '../../hooks/useFormatter';
 import { FieldRow, type FieldRowProps } from '../rows/FieldRow';
 import { DateSheet } from '../sheets/DateSheet';
@@ -14,7 +15,7 @@ export interface DateFieldProps extends Omit<FieldRowProps, 'children' | 'onPres
 /** A field row that opens a date sheet. Without a value or a `placeholder`, it shows as missing. */
 export function DateField({ value, onChange, onClear, ...rowProps }: DateFieldProps): ReactElement {
   const { formatDate } = useFormatter();
-  const [isOpen, setIsOpen] = useState(false);
+  const { openSheet, sheetProps } = useDisclosure();
   return (
     <>
       <FieldRow
@@ -22,16 +23,9 @@ export function DateField({ value, onChange, onClear, ...rowProps }: DateFieldPr
         isMissing={!value && !rowProps.placeholder}
         {...rowProps}
         value={value ? formatDate(value) : undefined}
-        onPress={() => setIsOpen(true)}
+        onPress={openSheet}
       />
-      <DateSheet
-        isOpen={isOpen}
-        title={rowProps.label}
-        value={value}
-        onSelect={onChange}
-        onClear={onClear}
-        onClose={() => setIsOpen(false)}
-      />
+      <DateSheet {...sheetProps} title={rowProps.label} value={value} onSelect={onChange} onClear={onClear} />
     </>
   );
 }

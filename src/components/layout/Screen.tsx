@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, type Ref, useContext, useState } from 'react';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useContext, useState } from 'react';
 import { type ScrollViewProps, View, type ViewProps } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -93,11 +93,10 @@ export function FixedScreen({ children, ...frame }: FrameProps): ReactElement {
   );
 }
 
-type ListScreenProps<Item> = Omit<FrameProps, 'children'> &
-  Omit<FlashListProps<Item>, 'contentContainerStyle'> & { listRef?: Ref<FlashListRef<Item>> };
+type ListScreenProps<Item> = Omit<FrameProps, 'children'> & Omit<FlashListProps<Item>, 'contentContainerStyle'>;
 
 /** A screen whose content is one virtualized list. */
-export function ListScreen<Item>({ header, footer, listRef, ...listProps }: ListScreenProps<Item>): ReactElement {
+export function ListScreen<Item>({ header, footer, ...listProps }: ListScreenProps<Item>): ReactElement {
   const styles = useStyles();
   const { contentPadding } = useBottomSpacing(!!footer);
   return (
@@ -105,9 +104,9 @@ export function ListScreen<Item>({ header, footer, listRef, ...listProps }: List
       {/* The gutter is outside the list, because sticky headers ignore the content container's padding. */}
       <View style={[styles.fill, styles.content]}>
         <FlashList
-          ref={listRef}
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}
+          // Keeping the position would leave a new first row above the visible area.
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingBottom: contentPadding }}
           {...listProps}

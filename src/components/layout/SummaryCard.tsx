@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { createThemedStyles, RADII } from '../../theme';
 import type { MoneyProps } from '../text/Amount';
@@ -12,6 +13,8 @@ interface SummaryCardProps extends Omit<MoneyProps, 'color'> {
   detailValue?: string;
   /** A control beside the amount. */
   accessory?: ReactNode;
+  /** How many rows the amount leaves out, because they await a rate. */
+  pendingCount?: number;
   children?: ReactNode;
 }
 
@@ -20,9 +23,11 @@ export function SummaryCard({
   detailLabel,
   detailValue,
   accessory,
+  pendingCount = 0,
   children,
   ...money
 }: SummaryCardProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <Stack gap="sm" paddingHorizontal="xl" paddingVertical="lg" style={styles.card}>
@@ -48,6 +53,11 @@ export function SummaryCard({
         </Stack>
       </Row>
       {children}
+      {pendingCount > 0 && (
+        <Text variant="secondary" color="onSummarySecondary">
+          {t('ledger.awaitingRate', { count: pendingCount })}
+        </Text>
+      )}
     </Stack>
   );
 }

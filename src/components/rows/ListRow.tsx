@@ -34,7 +34,6 @@ export interface ListRowProps {
   accessibilityLabel?: string;
   isDisabled?: boolean;
   onPress?(): unknown;
-  onLongPress?(): void;
 }
 
 const VALUE_CHARACTER_WIDTH = 8.5;
@@ -65,7 +64,6 @@ export function ListRow(props: ListRowProps): ReactElement {
       aria-checked={selection?.isChecked}
       isDisabled={props.isDisabled}
       onPress={props.onPress}
-      onLongPress={props.onLongPress}
     >
       {props.leading}
       {tile && <Tile {...tile} />}

@@ -15,7 +15,6 @@ interface RowContainerProps extends Pick<TouchableProps, 'aria-checked' | 'child
   labelParts: (string | undefined)[];
   minHeight: number;
   onPress?(): unknown;
-  onLongPress?(): void;
 }
 
 export function RowContainer({ labelParts, minHeight, onPress, ...props }: RowContainerProps): ReactElement {

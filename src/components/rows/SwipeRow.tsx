@@ -8,7 +8,7 @@ import { Icon, type IconName } from '../text/Icon';
 import { Text } from '../text/Text';
 import { SwipeContext } from './RowContainer';
 
-export interface SwipeAction extends LabeledAction {
+interface SwipeAction extends LabeledAction {
   icon: IconName;
   tone?: Tone;
 }

@@ -1,4 +1,3 @@
-import { Decimal, fromMinorUnits } from './amounts';
 import { getMinorDigits } from './currencies';
 import type { DecimalMark } from './parseAmount';
 
@@ -118,25 +117,4 @@ export function getMoneyParts(
 
 export function joinMoneyParts({ sign, prefix, integer, fraction, suffix }: MoneyParts): string {
   return sign + prefix + integer + fraction + suffix;
-}
-
-/** Abbreviates an amount, as in £1.2k. `unitLabels` name the ascending powers of 1,000, from one thousand. */
-export function formatCompactMoney(
-  minorUnits: number,
-  currency: string,
-  style: MoneyStyle,
-  unitLabels: readonly string[],
-): string {
-  const parts = getMoneyParts(minorUnits, currency, style);
-  if (style.isHidden) return joinMoneyParts(parts);
-
-  let value = new Decimal(fromMinorUnits(minorUnits, currency)).abs();
-  let unitLabel = '';
-  for (const nextUnitLabel of unitLabels) {
-    if (value.round().lessThan(1000)) break;
-    value = value.dividedBy(1000);
-    unitLabel = nextUnitLabel;
-  }
-  const decimal = value.toDecimalPlaces(value.lessThan(100) ? 1 : 0).toFixed();
-  return joinMoneyParts({ ...parts, integer: formatDecimal(decimal, style) + unitLabel, fraction: '' });
 }

@@ -15,7 +15,7 @@ import { useQuery } from '../../hooks/useQuery';
 import { useServices } from '../../hooks/useServices';
 import { HUES } from '../../theme';
 import { RecordHistoryRow } from '../activity/RecordHistoryRow';
-import { DeleteRecordRow } from '../ledger/DeleteRecordRow';
+import { DeleteRecordRow } from '../shared/DeleteRecordRow';
 
 interface AccountActionsProps {
   account: Account;

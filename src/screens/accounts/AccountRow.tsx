@@ -6,7 +6,7 @@ import { ListRow } from '../../components';
 import type { AccountBalance } from '../../domain/accounts/balances';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLookups } from '../../hooks/useLookups';
-import { useConflictBadge } from '../ledger/useConflictBadge';
+import { useConflictBadge } from '../shared/useConflictBadge';
 import { ACCOUNT_TILES } from './accountOptions';
 import { useBalanceNote } from './useBalanceNote';
 

@@ -2,16 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  EmptyState,
-  IconButton,
-  LargeHeader,
-  RowCard,
-  Screen,
-  SectionHeader,
-  SummaryCard,
-  Text,
-} from '../../components';
+import { EmptyState, IconButton, LargeHeader, RowCard, Screen, SectionHeader, SummaryCard } from '../../components';
 import { type AccountBalance, listBalances, sumBalances } from '../../domain/accounts/balances';
 import { groupItems } from '../../domain/collections';
 import { useAction } from '../../hooks/useAction';
@@ -54,13 +45,9 @@ function NetWorthCard({ balances }: { balances: AccountBalance[] }): ReactElemen
       minorUnits={homeMinor}
       currency={useLookups().homeCurrency}
       accessory={toggleButton}
+      pendingCount={pendingCount}
     >
       <NetWorthTrend />
-      {pendingCount > 0 && (
-        <Text variant="secondary" color="onSummarySecondary">
-          {t('ledger.awaitingRate', { count: pendingCount })}
-        </Text>
-      )}
     </SummaryCard>
   );
 }

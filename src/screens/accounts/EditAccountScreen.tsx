@@ -31,7 +31,7 @@ import { useQuery } from '../../hooks/useQuery';
 import { useRecord } from '../../hooks/useRecord';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routeParams';
-import { MissingRecordScreen } from '../ledger/MissingRecordScreen';
+import { MissingRecordScreen } from '../shared/MissingRecordScreen';
 import { RecordConflictBanner } from '../sync/RecordConflictBanner';
 import { AccountActions } from './AccountActions';
 
@@ -130,7 +130,6 @@ export function EditAccountScreen({ navigation, route }: ScreenProps<'EditAccoun
       )}
       <CurrencyPicker
         {...currencySheet.sheetProps}
-        title={t('money.currency')}
         value={currency.value}
         suggestedCurrencies={[homeCurrency]}
         onSelect={currency.onChange}

@@ -24,7 +24,7 @@ import { useLookups } from '../../hooks/useLookups';
 import { useQuery } from '../../hooks/useQuery';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routeParams';
-import { MissingRecordScreen } from '../ledger/MissingRecordScreen';
+import { MissingRecordScreen } from '../shared/MissingRecordScreen';
 
 const BALANCE_SIDES = ['credit', 'owed'] as const;
 

@@ -5,12 +5,11 @@ import { Footnote, Stack } from '../../components';
 import type { ActivityEntry } from '../../domain/activity/services';
 import { toLocalDate } from '../../domain/dates/calendar';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useObservable } from '../../hooks/useObservable';
-import { useServices } from '../../hooks/useServices';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
 
 export function HistoryStart({ entry }: { entry: ActivityEntry }): ReactElement {
   const { t } = useTranslation();
-  const { remote } = useObservable(useServices().sync);
+  const { remote } = useSyncStatus();
   const date = useFormatter().formatDate(toLocalDate(new Date(entry.committedAt)), 'long');
   return (
     <Stack paddingVertical="md">

@@ -5,15 +5,15 @@ import { Banner, ConfirmSheet, EmptyState, Footnote, Header, ListRow, RowCard, S
 import { exportBackup, type MissingFiles, prepareBackup } from '../../domain/backup/exportBackup';
 import { exportCsv } from '../../domain/backup/exportCsv';
 import { exportJournal } from '../../domain/backup/exportJournal';
+import { useCancellation } from '../../hooks/useCancellation';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useLookups } from '../../hooks/useLookups';
-import { useObservable } from '../../hooks/useObservable';
+import { useProgressAction } from '../../hooks/useProgressAction';
 import { useServices } from '../../hooks/useServices';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
 import type { ScreenProps } from '../../navigation/routeParams';
 import { HUES } from '../../theme';
-import { useCancellation } from '../sync/useCancellation';
-import { ProgressScreen } from './ProgressScreen';
-import { useProgressAction } from './useProgressAction';
+import { ProgressScreen } from '../shared/ProgressScreen';
 
 const FORMATS = [
   { format: 'zip', tile: { icon: 'archive', color: HUES.orange } },
@@ -28,7 +28,7 @@ export function ExportScreen({ navigation }: ScreenProps<'Export'>): ReactElemen
   const services = useServices();
   const names = useLookups();
   const getErrorMessage = useErrorMessage();
-  const { conflictCount } = useObservable(services.sync);
+  const { conflictCount } = useSyncStatus();
   const [missingFiles, setMissingFiles] = useState<MissingFiles>();
   const { createSignal, cancelTask } = useCancellation();
 

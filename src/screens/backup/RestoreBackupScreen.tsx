@@ -7,14 +7,14 @@ import { type Backup, readBackup } from '../../domain/backup/readBackup';
 import { planRestore, restoreBackup, type RestorePlan } from '../../domain/backup/restoreBackup';
 import type { PickedFile } from '../../domain/platform/documents';
 import type { ProgressListener } from '../../domain/scheduling';
+import { useProgressAction } from '../../hooks/useProgressAction';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/routeParams';
-import { type CommitResult, CommitResultScreen } from './CommitResultScreen';
-import { PickFileScreen } from './PickFileScreen';
-import { ProgressScreen } from './ProgressScreen';
+import { type CommitResult, CommitResultScreen } from '../shared/CommitResultScreen';
+import { PickFileScreen } from '../shared/PickFileScreen';
+import { ProgressScreen } from '../shared/ProgressScreen';
 import { RestorePreview } from './RestorePreview';
-import { useProgressAction } from './useProgressAction';
 
 /** Onboarding also opens it, so it must not assume that the ledger exists. */
 export function RestoreBackupScreen({ navigation }: ScreenProps<'RestoreBackup'>): ReactElement {

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, FieldRow, ListRow, RowCard, SectionHeader } from '../../components';
+import { Banner, FieldRow, ListRow, ListSheet, RowCard, SectionHeader } from '../../components';
 import type { Backup } from '../../domain/backup/readBackup';
 import type { RestorePlan } from '../../domain/backup/restoreBackup';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useFormatter } from '../../hooks/useFormatter';
 import { HUES } from '../../theme';
-import { ListSheet } from './ListSheet';
 
 const CONTENT_KINDS = [
   { kind: 'transaction', tile: { icon: 'receipt', color: HUES.green } },

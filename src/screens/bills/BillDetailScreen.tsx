@@ -28,7 +28,7 @@ import { usePreferences } from '../../hooks/usePreferences';
 import { useQuery } from '../../hooks/useQuery';
 import { useRecord } from '../../hooks/useRecord';
 import type { ScreenProps } from '../../navigation/routeParams';
-import { MissingRecordScreen } from '../ledger/MissingRecordScreen';
+import { MissingRecordScreen } from '../shared/MissingRecordScreen';
 import { RecordConflictBanner } from '../sync/RecordConflictBanner';
 import { getBillTile } from './getBillTile';
 import { useBillActions } from './useBillActions';

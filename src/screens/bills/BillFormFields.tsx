@@ -90,7 +90,6 @@ export function BillFormFields({ control, isAmountFocused }: BillFormFieldsProps
       />
       <CurrencyPicker
         {...currencySheet.sheetProps}
-        title={t('money.currency')}
         value={currency.value}
         suggestedCurrencies={[homeCurrency]}
         onSelect={currency.onChange}

@@ -8,7 +8,7 @@ import type { Bill } from '../../domain/records/schemas';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLookups } from '../../hooks/useLookups';
 import { createThemedStyles, SPACING } from '../../theme';
-import { useConflictBadge } from '../ledger/useConflictBadge';
+import { useConflictBadge } from '../shared/useConflictBadge';
 import { getBillTile } from './getBillTile';
 import { useBillActions } from './useBillActions';
 import { useDueBadge } from './useDueBadge';

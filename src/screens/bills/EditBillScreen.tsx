@@ -14,23 +14,20 @@ import { useParsedForm } from '../../hooks/useParsedForm';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routeParams';
 import { RecordHistoryRow } from '../activity/RecordHistoryRow';
-import { DeleteRecordRow } from '../ledger/DeleteRecordRow';
-import { MissingRecordScreen } from '../ledger/MissingRecordScreen';
+import { DeleteRecordRow } from '../shared/DeleteRecordRow';
+import { MissingRecordScreen } from '../shared/MissingRecordScreen';
 import { RecordConflictBanner } from '../sync/RecordConflictBanner';
 import { BillFormFields } from './BillFormFields';
 
 export function EditBillScreen({ navigation, route }: ScreenProps<'EditBill'>): ReactElement {
-  const { id, prefill } = route.params ?? {};
+  const id = route.params?.id;
   const { t } = useTranslation();
   const services = useServices();
   const { decimalMark, today } = useFormatter();
   const { homeCurrency } = useLookups();
   const showCommitToast = useCommitToast();
   const [original] = useState(() => (id ? services.ledger.findRecord('bill', id) : undefined));
-  const initialValues = toBillFormValues(
-    original ?? { ...prefill, currency: prefill?.currency ?? homeCurrency, dueDate: prefill?.dueDate ?? today },
-    decimalMark,
-  );
+  const initialValues = toBillFormValues(original ?? { currency: homeCurrency, dueDate: today }, decimalMark);
   const form = useParsedForm(initialValues, (values) => parseBillForm(values, decimalMark));
   const leave = useLeaveConfirmation(form.formState.isDirty);
 
@@ -55,7 +52,7 @@ export function EditBillScreen({ navigation, route }: ScreenProps<'EditBill'>): 
       footer={<Button label={t('common.actions.save')} isLoading={save.isRunning} onPress={save.run} />}
     >
       {original && <RecordConflictBanner kind="bill" id={original.id} />}
-      <BillFormFields control={form.control} isAmountFocused={initialValues.amount === ''} />
+      <BillFormFields control={form.control} isAmountFocused={!original} />
       {original && (
         <>
           <RowCard>

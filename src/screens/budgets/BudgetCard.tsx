@@ -6,7 +6,7 @@ import type { BudgetLine, BudgetState, MonthProgress } from '../../domain/budget
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLookups } from '../../hooks/useLookups';
 import { createThemedStyles, SPACING, type Tone, TONES } from '../../theme';
-import { useConflictBadge } from '../ledger/useConflictBadge';
+import { useConflictBadge } from '../shared/useConflictBadge';
 
 const STATE_TONES: Record<BudgetState, Tone> = { under: 'positive', near: 'warning', over: 'negative' };
 

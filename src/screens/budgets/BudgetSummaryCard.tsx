@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SummaryCard, Text } from '../../components';
+import { SummaryCard } from '../../components';
 import { type BudgetMonth, getCurrentMonth, getDailyAllowance } from '../../domain/budgets/budgetMonth';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLookups } from '../../hooks/useLookups';
@@ -16,7 +16,7 @@ export function BudgetSummaryCard({
   month,
   progress,
   remainingMinor,
-  pendingCount = 0,
+  pendingCount,
 }: BudgetSummaryCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
@@ -35,12 +35,7 @@ export function BudgetSummaryCard({
           ? t('budgets.summary.perDay', { amount: formatMoney(allowanceMinor, homeCurrency) })
           : undefined
       }
-    >
-      {pendingCount > 0 && (
-        <Text variant="secondary" color="onSummarySecondary">
-          {t('ledger.awaitingRate', { count: pendingCount })}
-        </Text>
-      )}
-    </SummaryCard>
+      pendingCount={pendingCount}
+    />
   );
 }

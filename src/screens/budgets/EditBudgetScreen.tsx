@@ -15,7 +15,7 @@ import { useQuery } from '../../hooks/useQuery';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routeParams';
 import { RecordHistoryRow } from '../activity/RecordHistoryRow';
-import { DeleteRecordRow } from '../ledger/DeleteRecordRow';
+import { DeleteRecordRow } from '../shared/DeleteRecordRow';
 import { RecordConflictBanner } from '../sync/RecordConflictBanner';
 import { BudgetFormFields } from './BudgetFormFields';
 

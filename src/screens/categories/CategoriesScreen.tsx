@@ -7,7 +7,7 @@ import { groupItems } from '../../domain/collections';
 import type { Category } from '../../domain/records/schemas';
 import { useLookups } from '../../hooks/useLookups';
 import type { ScreenProps } from '../../navigation/routeParams';
-import { useConflictBadge } from '../ledger/useConflictBadge';
+import { useConflictBadge } from '../shared/useConflictBadge';
 
 const GROUPS = [...CATEGORY_KINDS, 'archived'] as const;
 

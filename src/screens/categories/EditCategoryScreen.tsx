@@ -29,7 +29,7 @@ import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routeParams';
 import { HUES } from '../../theme';
 import { RecordHistoryRow } from '../activity/RecordHistoryRow';
-import { MissingRecordScreen } from '../ledger/MissingRecordScreen';
+import { MissingRecordScreen } from '../shared/MissingRecordScreen';
 import { RecordConflictBanner } from '../sync/RecordConflictBanner';
 import { ColorPicker, IconPicker } from './AppearancePickers';
 import { MergeCategoryRow } from './MergeCategoryRow';

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Header, Icon, ListRow, RowCard, Screen, SectionHeader, Stack, Text } from '../../components';
+import { AppMark, Card, Header, Icon, ListRow, RowCard, Screen, SectionHeader, Stack, Text } from '../../components';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
-import { AppMark } from '../onboarding/AppMark';
 
 const ECB_URL = 'https://www.ecb.europa.eu/stats/eurofxref/';
 const INFOREURO_URL = 'https://ec.europa.eu/budg/inforeuro/';

@@ -1,7 +1,16 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FormAmountField, FormChoiceField, Row, RowCard, Sheet, Stack } from '../../components';
+import {
+  Button,
+  FormAmountField,
+  FormChoiceField,
+  FormMultiChoiceField,
+  Row,
+  RowCard,
+  Sheet,
+  Stack,
+} from '../../components';
 import { countMonthsBetween } from '../../domain/dates/calendar';
 import { getMonthOfDate, shiftMonth } from '../../domain/dates/months';
 import type { Services } from '../../domain/services';
@@ -14,7 +23,6 @@ import { useParsedForm } from '../../hooks/useParsedForm';
 import { useQuery } from '../../hooks/useQuery';
 import { toAccountOption } from '../accounts/accountOptions';
 import { toCategoryOption } from '../categories/categoryOptions';
-import { FormMultiChoiceField } from '../transactions/form/FormMultiChoiceField';
 import { useTagOptions } from '../transactions/form/useTagOptions';
 import type { Control } from 'react-hook-form';
 

@@ -9,10 +9,10 @@ import { useAction } from '../../hooks/useAction';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useQuery } from '../../hooks/useQuery';
 import { useServices } from '../../hooks/useServices';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useInvalidFiles } from '../sync/issues/useInvalidFiles';
 import { NoBackupNotice } from '../sync/NoBackupNotice';
 import { isTokenError } from '../sync/syncStatusLabels';
-import { useSyncStatus } from '../sync/useSyncStatus';
 
 /** A smaller ledger is still being tried out, and has little to lose. */
 const BACKUP_NOTICE_TRANSACTION_COUNT = 5;

@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, IconButton, LargeHeader, Row, SearchField, Stack } from '../../components';
 import { getMonthOfDate, getMonthRange } from '../../domain/dates/months';
-import type { Services } from '../../domain/services';
 import { hasConditions, type TransactionFilter } from '../../domain/transactions/queries';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsLedgerEmpty } from '../../hooks/useIsLedgerEmpty';
 import { useLookups } from '../../hooks/useLookups';
-import { useQuery } from '../../hooks/useQuery';
 import { WaitingDraftsRow } from '../drafts/WaitingDraftsRow';
 import { SettingsButton } from '../settings/SettingsButton';
 import { SyncStatusChip } from '../sync/SyncStatusChip';
@@ -20,16 +19,12 @@ import { LedgerBanner } from './LedgerBanner';
 import { TotalsCard } from './TotalsCard';
 import { TransactionList } from './TransactionList';
 
-function isLedgerEmpty({ transactions }: Services): boolean {
-  return transactions.findDateRange() === undefined;
-}
-
 export function LedgerScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMonth, today } = useFormatter();
   const { monthStartDay } = useLookups();
-  const isEmpty = useQuery(isLedgerEmpty);
+  const isEmpty = useIsLedgerEmpty();
   const filterSheet = useDisclosure();
   const [filter, setFilter] = useState<TransactionFilter>({});
   const appliedFilter = useDeferredValue(filter);

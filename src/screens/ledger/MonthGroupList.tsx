@@ -65,8 +65,7 @@ export function MonthGroupList({
       // A list that changed while covered has no layout, and would pin a header over the summary until it scrolls.
       stickyHeaderIndices={isScrolled ? headerIndices : undefined}
       onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
-      // Keeping the position would leave a newly filed first row above the visible area.
-      maintainVisibleContentPosition={{ disabled: true }}
+
       onEndReached={pages.loadNextPage}
       onEndReachedThreshold={2}
       renderItem={({ item }) =>

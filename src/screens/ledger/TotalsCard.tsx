@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SummaryCard, Text } from '../../components';
+import { SummaryCard } from '../../components';
 import type { TransactionFilter } from '../../domain/transactions/queries';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLookups } from '../../hooks/useLookups';
@@ -28,12 +28,7 @@ export function TotalsCard({ filter, spentLabel }: TotalsCardProps): ReactElemen
       currency={homeCurrency}
       detailLabel={hasIncomeDetail ? t('ledger.moneyIn') : undefined}
       detailValue={hasIncomeDetail ? formatMoney(incomeMinor, homeCurrency, { sign: 'always' }) : undefined}
-    >
-      {pendingCount > 0 && (
-        <Text variant="secondary" color="onSummarySecondary">
-          {t('ledger.awaitingRate', { count: pendingCount })}
-        </Text>
-      )}
-    </SummaryCard>
+      pendingCount={pendingCount}
+    />
   );
 }

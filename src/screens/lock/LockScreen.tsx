@@ -2,13 +2,12 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard } from 'react-native';
 
-import { Button, Screen, Stack, Text } from '../../components';
+import { AppMark, Button, Screen, Stack, Text } from '../../components';
 import { runInBackground } from '../../domain/scheduling';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import type { AppLock } from '../../hooks/useAppLock';
 import { useObservable } from '../../hooks/useObservable';
 import { useServices } from '../../hooks/useServices';
-import { AppMark } from '../onboarding/AppMark';
 
 export function LockScreen({ lock: { isLocked, unlockApp } }: { lock: AppLock }): ReactElement {
   const { t } = useTranslation();

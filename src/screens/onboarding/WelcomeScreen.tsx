@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ListRow, RowCard, Screen, Stack, Text } from '../../components';
+import { AppMark, Button, ListRow, RowCard, Screen, Stack, Text } from '../../components';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
 import type { ScreenProps } from '../../navigation/routeParams';
 import { HUES } from '../../theme';
 import { UnfinishedSetupScreen } from '../sync/connect/UnfinishedSetupScreen';
-import { useSyncStatus } from '../sync/useSyncStatus';
-import { AppMark } from './AppMark';
 
 const HIGHLIGHTS = [
   { key: 'private', tile: { icon: 'lock-closed', color: HUES.green } },

@@ -1,11 +1,11 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ErrorState, Header, ProgressView, Screen } from '../../components';
 import { changeHomeCurrency, previewHomeCurrency } from '../../domain/rates/changeHomeCurrency';
-import { useAction } from '../../hooks/useAction';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
+import { useProgressAction } from '../../hooks/useProgressAction';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/routeParams';
@@ -18,18 +18,15 @@ export function ChangeHomeCurrencyScreen({ route }: ScreenProps<'ChangeHomeCurre
   const services = useServices();
   const showToast = useToast();
   const { value: preview, error, reloadValue } = useAsyncValue(() => previewHomeCurrency(services, currency), currency);
-  const [fraction, setFraction] = useState(0);
-
-  const change = useAction(async () => {
-    await changeHomeCurrency(services, currency, ({ completedCount, totalCount }) =>
-      setFraction(completedCount / totalCount),
-    );
+  const change = useProgressAction(async (onProgress) => {
+    await changeHomeCurrency(services, currency, onProgress);
     closeScreen();
     showToast({ message: t('rates.home.changed', { currency }) });
   });
 
   function renderContent(): ReactElement {
-    if (change.isRunning) return <ProgressView title={t('rates.home.converting', { currency })} fraction={fraction} />;
+    if (change.isRunning)
+      return <ProgressView title={t('rates.home.converting', { currency })} fraction={change.fraction ?? 0} />;
     if (error) return <ErrorState error={error} title={t('rates.home.failed')} onRetry={reloadValue} />;
     return preview ? (
       <HomeCurrencyPreviewCards currency={currency} preview={preview} />

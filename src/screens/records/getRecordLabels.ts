@@ -1,12 +1,10 @@
 import type { TileProps } from '../../components';
 import { findDefaultCategoryKey } from '../../domain/categories/defaultCategories';
 import { hasDefaultAccountName } from '../../domain/ledger/initializeLedger';
-import { toMinorUnits } from '../../domain/money/amounts';
 import type { RecordByKind, RecordKind, Transaction } from '../../domain/records/schemas';
-import { getTransactionType } from '../../domain/transactions/effects';
 import { ACCOUNT_TILES } from '../accounts/accountOptions';
 import { getBillTile } from '../bills/getBillTile';
-import { getTransactionLabels } from '../transactions/getTransactionLabels';
+import { getTransactionLabels, toLabeledFields } from '../transactions/getTransactionLabels';
 import type { RecordDisplay } from './useRecordDisplay';
 
 export interface RecordLabels {
@@ -17,18 +15,8 @@ export interface RecordLabels {
 }
 
 function labelTransaction(transaction: Transaction, { t, formatter, lookups }: RecordDisplay): RecordLabels {
-  const { accountId, amount, categoryId, currency, date, payee, splits, transfer } = transaction;
-  const listItem = {
-    accountId,
-    payee,
-    amountMinor: toMinorUnits(amount, currency),
-    categoryId: categoryId ?? splits?.[0]?.categoryId ?? null,
-    splitCount: splits?.length ?? 0,
-    transferAccountId: transfer?.accountId ?? null,
-    type: getTransactionType(transaction),
-  };
-  const { title, tile } = getTransactionLabels(listItem, lookups, t);
-  return { title, tile, detail: formatter.formatDate(date, 'short') };
+  const { title, tile } = getTransactionLabels(toLabeledFields(transaction), lookups, t);
+  return { title, tile, detail: formatter.formatDate(transaction.date, 'short') };
 }
 
 const LABELERS: { [Kind in RecordKind]: (record: RecordByKind[Kind], display: RecordDisplay) => RecordLabels } = {

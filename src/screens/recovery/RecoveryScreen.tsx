@@ -1,9 +1,10 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmSheet, EmptyState, Screen } from '../../components';
 import { AppError } from '../../domain/errors';
 import { useAction } from '../../hooks/useAction';
+import { useDisclosure } from '../../hooks/useDisclosure';
 import { TechnicalDetail } from './TechnicalDetail';
 
 interface RecoveryScreenProps {
@@ -16,19 +17,14 @@ interface RecoveryScreenProps {
 /** Shown when the ledger cannot be opened. It changes nothing until the user confirms a remedy. */
 export function RecoveryScreen({ error, onRetry, onRecoverLedger, onRebuildIndex }: RecoveryScreenProps): ReactElement {
   const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const { openSheet, sheetProps } = useDisclosure();
   const retry = useAction(onRetry);
   const cause = error instanceof AppError && error.code === 'ledger.damaged' ? 'history' : 'index';
 
   const footer = (
     <>
       <Button label={t('common.actions.retry')} isLoading={retry.isRunning} onPress={retry.run} />
-      <Button
-        variant="tinted"
-        label={t(`recovery.${cause}.action`)}
-        isDisabled={retry.isRunning}
-        onPress={() => setIsConfirming(true)}
-      />
+      <Button variant="tinted" label={t(`recovery.${cause}.action`)} isDisabled={retry.isRunning} onPress={openSheet} />
     </>
   );
   return (
@@ -41,13 +37,12 @@ export function RecoveryScreen({ error, onRetry, onRecoverLedger, onRebuildIndex
       />
       <TechnicalDetail error={error} />
       <ConfirmSheet
-        isOpen={isConfirming}
+        {...sheetProps}
         title={t(`recovery.${cause}.confirmTitle`)}
         message={t(`recovery.${cause}.confirmMessage`)}
         confirmLabel={t(`recovery.${cause}.confirm`)}
         isDestructive={cause === 'index'}
         onConfirm={cause === 'history' ? onRecoverLedger : onRebuildIndex}
-        onClose={() => setIsConfirming(false)}
       />
     </Screen>
   );

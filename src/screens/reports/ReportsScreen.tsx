@@ -6,7 +6,7 @@ import { EmptyState, LargeHeader, Screen, SegmentedControl } from '../../compone
 import { getCurrentMonth } from '../../domain/budgets/budgetMonth';
 import { getPeriodReport } from '../../domain/reports/periodReport';
 import type { PeriodSelection } from '../../domain/reports/periods';
-import type { Services } from '../../domain/services';
+import { useIsLedgerEmpty } from '../../hooks/useIsLedgerEmpty';
 import { useQuery } from '../../hooks/useQuery';
 import { SettingsButton } from '../settings/SettingsButton';
 import { CashFlowReport } from './CashFlowReport';
@@ -15,10 +15,6 @@ import { SharePdfButton } from './pdf/SharePdfButton';
 import { SpendingReport } from './SpendingReport';
 
 const TABS = ['spending', 'cashFlow', 'netWorth'] as const;
-
-function hasTransactions({ transactions }: Services): boolean {
-  return transactions.findDateRange() !== undefined;
-}
 
 function EmptyReports(): ReactElement {
   const { t } = useTranslation();
@@ -40,7 +36,7 @@ export function ReportsScreen(): ReactElement {
   const [selection, setSelection] = useState<PeriodSelection>();
   const currentMonth = useQuery(getCurrentMonth);
   const report = useQuery(getPeriodReport, selection ?? { unit: 'month', startMonth: currentMonth });
-  const isEmpty = !useQuery(hasTransactions);
+  const isEmpty = useIsLedgerEmpty();
 
   const header = (
     <LargeHeader title={t('reports.title')}>

@@ -5,13 +5,12 @@ import { Button, ListRow, RowCard, Sheet, Stack, SwitchRow, Text } from '../../c
 import { useAction } from '../../hooks/useAction';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useEraseDevice } from '../../hooks/useEraseDevice';
-import { useObservable } from '../../hooks/useObservable';
-import { useServices } from '../../hooks/useServices';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { HUES } from '../../theme';
 
 function EraseConfirmation(): ReactElement {
   const { t } = useTranslation();
-  const { remote, pendingCount, conflictCount, isSyncing } = useObservable(useServices().sync);
+  const { remote, pendingCount, conflictCount, isSyncing } = useSyncStatus();
   const [isAcknowledged, setIsAcknowledged] = useState(false);
   const erase = useAction(useEraseDevice());
   const count = pendingCount + conflictCount;

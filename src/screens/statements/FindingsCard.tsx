@@ -1,14 +1,13 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, RowCard } from '../../components';
+import { ListRow, ListSheet, RowCard } from '../../components';
 import { groupItems } from '../../domain/collections';
 import type { OmittedRow } from '../../domain/statements/import/buildImportRows';
 import type { ImportPreview } from '../../domain/statements/import/previewImport';
 import type { ParsedStatement } from '../../domain/statements/types';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { HUES } from '../../theme';
-import { ListSheet } from '../backup/ListSheet';
 import { type SuggestionSelection, SuggestionsRow } from './SuggestionsRow';
 
 interface FindingsCardProps extends SuggestionSelection {

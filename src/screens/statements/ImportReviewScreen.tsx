@@ -22,10 +22,10 @@ import { listAddedRows, summarizeImport } from '../../domain/statements/import/s
 import type { ReadingChoices } from '../../domain/statements/services';
 import { useAction } from '../../hooks/useAction';
 import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation';
+import { useProgressAction } from '../../hooks/useProgressAction';
 import { useServices } from '../../hooks/useServices';
-import type { CommitResult } from '../backup/CommitResultScreen';
-import { ProgressScreen } from '../backup/ProgressScreen';
-import { useProgressAction } from '../backup/useProgressAction';
+import type { CommitResult } from '../shared/CommitResultScreen';
+import { ProgressScreen } from '../shared/ProgressScreen';
 import { AccountSummaryCards } from './AccountSummaryCards';
 import { FindingsCard } from './FindingsCard';
 import { ImportButton } from './ImportButton';

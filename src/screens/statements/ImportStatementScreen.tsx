@@ -8,8 +8,8 @@ import { readStatement, type StatementReading } from '../../domain/statements/im
 import { MAX_FILE_MEGABYTES, MAX_ROW_COUNT } from '../../domain/statements/limits';
 import { useLookups } from '../../hooks/useLookups';
 import { useServices } from '../../hooks/useServices';
-import { type CommitResult, CommitResultScreen } from '../backup/CommitResultScreen';
-import { PickFileScreen } from '../backup/PickFileScreen';
+import { type CommitResult, CommitResultScreen } from '../shared/CommitResultScreen';
+import { PickFileScreen } from '../shared/PickFileScreen';
 import { type ImportDraft, ImportReviewScreen } from './ImportReviewScreen';
 
 export function ImportStatementScreen(): ReactElement {

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ListRow, type ListRowProps } from '../../components';
+import { Button, ListRow, type ListRowProps, ListSheet } from '../../components';
 import { toMinorUnits } from '../../domain/money/amounts';
 import type { Suggestion, SuggestionKind } from '../../domain/statements/import/listSuggestions';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLookups } from '../../hooks/useLookups';
 import { HUES } from '../../theme';
-import { ListSheet } from '../backup/ListSheet';
 import { toggleItem } from './toggleItem';
 
 const TILES = {

@@ -6,9 +6,9 @@ import { ConfirmSheet, ListRow, Spinner } from '../../components';
 import { useAction } from '../../hooks/useAction';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useServices } from '../../hooks/useServices';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { HUES } from '../../theme';
 import { DisconnectSheet } from './DisconnectSheet';
-import { useSyncStatus } from './useSyncStatus';
 
 export function DisconnectRow(): ReactElement {
   const { t } = useTranslation();

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, Footnote, ProgressView, Sheet, Text } from '../../components';
 import type { Progress } from '../../domain/scheduling';
 import { useAction } from '../../hooks/useAction';
+import { useCancellation } from '../../hooks/useCancellation';
 import { useServices } from '../../hooks/useServices';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useToast } from '../../hooks/useToast';
 import { GitErrorCard } from './GitErrorCard';
-import { useCancellation } from './useCancellation';
-import { useSyncStatus } from './useSyncStatus';
 
 interface DisconnectSheetProps {
   /** How many of the repository's files, mostly receipts, are not on this device. */

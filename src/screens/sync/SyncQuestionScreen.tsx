@@ -11,6 +11,7 @@ import {
   Illustration,
   ProgressView,
   Screen,
+  ScreenIntroduction,
   Stack,
   Text,
 } from '../../components';
@@ -19,9 +20,8 @@ import { useAction } from '../../hooks/useAction';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useServices } from '../../hooks/useServices';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useToast } from '../../hooks/useToast';
-import { ScreenIntroduction } from './ScreenIntroduction';
-import { useSyncStatus } from './useSyncStatus';
 
 interface QuestionProps {
   question: SyncQuestion;

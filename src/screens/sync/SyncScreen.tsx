@@ -2,9 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Header, Illustration, ListRow, RowCard, Screen, SectionHeader } from '../../components';
+import {
+  Button,
+  Header,
+  Illustration,
+  ListRow,
+  RowCard,
+  Screen,
+  ScreenIntroduction,
+  SectionHeader,
+} from '../../components';
 import type { SyncState } from '../../domain/sync/status';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
 import type { ScreenProps } from '../../navigation/routeParams';
 import { HUES, type Tone } from '../../theme';
 import { AuthorNameRow } from './AuthorNameRow';
@@ -13,11 +23,9 @@ import { GitErrorCard } from './GitErrorCard';
 import { SyncIssuesRow } from './issues/SyncIssuesRow';
 import { PendingChanges } from './PendingChanges';
 import { RemoteRow } from './RemoteRow';
-import { ScreenIntroduction } from './ScreenIntroduction';
 import { SyncSettingsCard } from './SyncSettingsCard';
 import { getSyncStateLabel, isTokenError, SYNC_STATE_TILES } from './syncStatusLabels';
 import { useSyncAction } from './useSyncAction';
-import { useSyncStatus } from './useSyncStatus';
 
 const TONES_BY_STATE: Record<SyncState, Tone> = {
   localOnly: 'accent',

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, RowCard } from '../../components';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { SyncIssuesRow } from './issues/SyncIssuesRow';
 import { NoBackupNotice } from './NoBackupNotice';
 import { getRemoteLabels, getSyncStateLabel, SYNC_STATE_TILES } from './syncStatusLabels';
-import { useSyncStatus } from './useSyncStatus';
 
 export function SyncSettingsCard(): ReactElement {
   const { t } = useTranslation();

@@ -5,9 +5,9 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '../../components';
 import type { SyncState } from '../../domain/sync/status';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { SPACING, type Tone } from '../../theme';
 import { getSyncStateLabel, SYNC_STATE_TILES } from './syncStatusLabels';
-import { useSyncStatus } from './useSyncStatus';
 
 /** The gutters, the Ledger's title and the Settings button. A longer label takes a second line inside the chip. */
 const RESERVED_HEADER_WIDTH = 178;

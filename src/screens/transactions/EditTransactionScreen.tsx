@@ -12,7 +12,7 @@ import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation';
 import { useServices } from '../../hooks/useServices';
 import { useTransactionForm } from '../../hooks/useTransactionForm';
 import type { ScreenProps } from '../../navigation/routeParams';
-import { MissingRecordScreen } from '../ledger/MissingRecordScreen';
+import { MissingRecordScreen } from '../shared/MissingRecordScreen';
 import { RecordConflictBanner } from '../sync/RecordConflictBanner';
 import { TransactionFormFields } from './form/TransactionFormFields';
 

@@ -14,10 +14,8 @@ import {
   Tile,
 } from '../../components';
 import { buildDraft } from '../../domain/drafts/manageDrafts';
-import { toMinorUnits } from '../../domain/money/amounts';
 import type { Transaction } from '../../domain/records/schemas';
 import { deleteTransaction } from '../../domain/transactions/editTransactions';
-import { getTransactionType } from '../../domain/transactions/effects';
 import { toFormValues } from '../../domain/transactions/transactionForm';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useCommitToast } from '../../hooks/useCommitToast';
@@ -27,28 +25,19 @@ import { useLookups } from '../../hooks/useLookups';
 import { useRecord } from '../../hooks/useRecord';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routeParams';
-import { MissingRecordScreen } from '../ledger/MissingRecordScreen';
 import { ConversionCard } from '../rates/ConversionCard';
 import { TransactionReceiptCard } from '../receipts/TransactionReceiptCard';
+import { MissingRecordScreen } from '../shared/MissingRecordScreen';
 import { RecordConflictBanner } from '../sync/RecordConflictBanner';
-import { getTransactionLabels } from './getTransactionLabels';
+import { getTransactionLabels, toLabeledFields } from './getTransactionLabels';
 import { FieldsCard, OriginCard, SplitsCard } from './TransactionDetailCards';
 
 function TransactionHeadline({ transaction }: { transaction: Transaction }): ReactElement {
   const { t } = useTranslation();
-  const { amount, currency, splits = [], transfer } = transaction;
-  const type = getTransactionType(transaction);
-  const amountMinor = toMinorUnits(amount, currency);
-  const categoryId = (splits[0] ?? transaction).categoryId ?? null;
-  const labelledFields = {
-    ...transaction,
-    type,
-    amountMinor,
-    categoryId,
-    splitCount: splits.length,
-    transferAccountId: transfer?.accountId ?? null,
-  };
-  const { title, tile } = getTransactionLabels(labelledFields, useLookups(), t);
+  const { currency, transfer } = transaction;
+  const fields = toLabeledFields(transaction);
+  const { amountMinor, type } = fields;
+  const { title, tile } = getTransactionLabels(fields, useLookups(), t);
 
   return (
     <Stack align="center" gap="xs" paddingVertical="sm">

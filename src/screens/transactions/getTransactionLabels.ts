@@ -1,9 +1,12 @@
 import type { TFunction } from 'i18next';
 
+import { toMinorUnits } from '../../domain/money/amounts';
+import type { Transaction } from '../../domain/records/schemas';
+import { getTransactionType } from '../../domain/transactions/effects';
 import type { TransactionListItem } from '../../domain/transactions/queries';
 import type { Lookups } from '../../hooks/useLookups';
 
-type LabelledFields = Pick<
+type LabeledFields = Pick<
   TransactionListItem,
   'accountId' | 'categoryId' | 'payee' | 'splitCount' | 'transferAccountId' | 'type' | 'amountMinor'
 >;
@@ -14,7 +17,21 @@ export interface TransactionLabels {
   tile: { icon?: string; color?: string };
 }
 
-export function getTransactionLabels(transaction: LabelledFields, lookups: Lookups, t: TFunction): TransactionLabels {
+/** Converts a record to the fields that a list item already has. */
+export function toLabeledFields(transaction: Transaction): LabeledFields {
+  const { accountId, amount, categoryId, currency, payee, splits = [], transfer } = transaction;
+  return {
+    accountId,
+    payee,
+    amountMinor: toMinorUnits(amount, currency),
+    categoryId: (splits[0] ? splits[0].categoryId : categoryId) ?? null,
+    splitCount: splits.length,
+    transferAccountId: transfer?.accountId ?? null,
+    type: getTransactionType(transaction),
+  };
+}
+
+export function getTransactionLabels(transaction: LabeledFields, lookups: Lookups, t: TFunction): TransactionLabels {
   const { type, payee, transferAccountId, splitCount } = transaction;
   const accountName = lookups.getAccountName(transaction.accountId);
   const typeName = t(`transactions.types.${type}`);

@@ -11,6 +11,7 @@ import {
   ListRow,
   ListScreen,
   Screen,
+  ScreenIntroduction,
   Stack,
 } from '../../../components';
 import type { Conflict, ConflictChoice } from '../../../domain/sync/conflicts';
@@ -20,7 +21,6 @@ import { useCommitToast } from '../../../hooks/useCommitToast';
 import { useServices } from '../../../hooks/useServices';
 import type { ScreenProps } from '../../../navigation/routeParams';
 import { useRecordDisplay } from '../../records/useRecordDisplay';
-import { ScreenIntroduction } from '../ScreenIntroduction';
 import { getConflictCause, getConflictLabels } from './describeConflict';
 import { useConflicts } from './useConflicts';
 import { VersionCard } from './VersionCard';

@@ -11,13 +11,13 @@ import {
 } from '../../../domain/sync/connection';
 import { isSyncError } from '../../../domain/sync/syncErrors';
 import { useAction } from '../../../hooks/useAction';
+import { useCancellation } from '../../../hooks/useCancellation';
 import { useLeaveConfirmation } from '../../../hooks/useLeaveConfirmation';
 import { useParsedForm } from '../../../hooks/useParsedForm';
 import { useServices } from '../../../hooks/useServices';
 import { useToast } from '../../../hooks/useToast';
 import type { ScreenProps } from '../../../navigation/routeParams';
 import { GitErrorCard } from '../GitErrorCard';
-import { useCancellation } from '../useCancellation';
 import { ConnectionFields } from './ConnectionFields';
 import { ConnectionPreviewStep } from './ConnectionPreviewStep';
 

@@ -1,11 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, Footnote, Header, type IconName, Illustration, RowCard, Screen } from '../../../components';
+import {
+  Banner,
+  Button,
+  Footnote,
+  Header,
+  type IconName,
+  Illustration,
+  RowCard,
+  Screen,
+  ScreenIntroduction,
+} from '../../../components';
 import type { ConnectionPreview } from '../../../domain/sync/connection';
 import { useAndroidBackButton } from '../../../hooks/useAndroidBackButton';
 import { RemoteRow } from '../RemoteRow';
-import { ScreenIntroduction } from '../ScreenIntroduction';
 import { LedgerComparison } from './LedgerComparison';
 
 /** What completing the connection does. */

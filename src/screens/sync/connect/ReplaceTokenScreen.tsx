@@ -8,9 +8,9 @@ import { useAction } from '../../../hooks/useAction';
 import { useLeaveConfirmation } from '../../../hooks/useLeaveConfirmation';
 import { useParsedForm } from '../../../hooks/useParsedForm';
 import { useServices } from '../../../hooks/useServices';
+import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import { useToast } from '../../../hooks/useToast';
 import { GitErrorCard } from '../GitErrorCard';
-import { useSyncStatus } from '../useSyncStatus';
 import { TokenField, UsernameField } from './CredentialFields';
 import { HostGuideCard } from './HostGuideCard';
 

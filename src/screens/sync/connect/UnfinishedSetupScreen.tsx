@@ -2,12 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Illustration, RowCard, Screen, Stack } from '../../../components';
+import { Button, Illustration, RowCard, Screen, ScreenIntroduction, Stack } from '../../../components';
 import type { RemoteLocation } from '../../../domain/sync/status';
 import { useAction } from '../../../hooks/useAction';
 import { useServices } from '../../../hooks/useServices';
 import { RemoteRow } from '../RemoteRow';
-import { ScreenIntroduction } from '../ScreenIntroduction';
 
 /** Replaces Welcome while a remote is connected and the ledger has no home currency, as after a restart. */
 export function UnfinishedSetupScreen({ remote }: { remote: RemoteLocation }): ReactElement {

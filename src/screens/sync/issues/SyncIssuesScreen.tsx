@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, EmptyState, Header, ListScreen, Row, Screen, Stack, Text, Tile } from '../../../components';
 import type { InvalidFile } from '../../../domain/ledger/ledger';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import { createThemedStyles, HUES, RADII, SPACING } from '../../../theme';
 import { useSyncAction } from '../useSyncAction';
-import { useSyncStatus } from '../useSyncStatus';
 import { getRemedy } from './getRemedy';
 import { useInvalidFiles } from './useInvalidFiles';
 

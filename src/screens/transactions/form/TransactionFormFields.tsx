@@ -8,6 +8,7 @@ import {
   FormChoiceField,
   FormDateField,
   FormHeroAmountField,
+  FormMultiChoiceField,
   RowCard,
   SegmentedControl,
 } from '../../../components';
@@ -19,7 +20,6 @@ import { useAccountOptions } from '../../accounts/accountOptions';
 import { ConversionFields } from '../../rates/ConversionFields';
 import { useConversionHint } from '../../rates/useConversionHint';
 import { CategoryField } from './CategoryField';
-import { FormMultiChoiceField } from './FormMultiChoiceField';
 import { NoteField } from './NoteField';
 import { PayeeField } from './PayeeField';
 import { useConversionReset } from './useConversionReset';
@@ -139,7 +139,6 @@ export function TransactionFormFields({
       <ConversionFields control={control} />
       <CurrencyPicker
         {...currencySheet.sheetProps}
-        title={t('money.currency')}
         value={currency}
         suggestedCurrencies={[currency, homeCurrency, ...accounts.map((account) => account.currency)]}
         onSelect={currencyField.onChange}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Stack, Text } from '../../components';
+import { Text } from '../text/Text';
+import { Stack } from './Stack';
 
 interface ScreenIntroductionProps {
   graphic?: ReactNode;

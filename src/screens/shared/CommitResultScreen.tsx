@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, Screen } from '../../components';
 import type { LedgerCommit } from '../../domain/ledger/ledger';
-import { undoCommit } from '../../domain/ledger/undoCommit';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
+import { useProgressAction } from '../../hooks/useProgressAction';
 import { useServices } from '../../hooks/useServices';
-import { useToast } from '../../hooks/useToast';
+import { useUndoCommit } from '../../hooks/useUndoCommit';
 import { ProgressScreen } from './ProgressScreen';
-import { useProgressAction } from './useProgressAction';
 
 export interface CommitResult {
   title: string;
@@ -22,12 +21,9 @@ export function CommitResultScreen({ title, commit }: CommitResult): ReactElemen
   const closeScreen = useCloseScreen();
   const navigation = useNavigation();
   const services = useServices();
-  const showToast = useToast();
+  const undoCommit = useUndoCommit();
   const undo = useProgressAction(async (onProgress, change: LedgerCommit) => {
-    const { skippedCount } = await undoCommit(services, change, onProgress);
-    showToast({
-      message: skippedCount > 0 ? t('ledger.undo.skipped', { count: skippedCount }) : t('ledger.undo.done'),
-    });
+    await undoCommit(change, onProgress);
     closeScreen();
   });
   useEffect(() => services.system.playHaptic('success'), [services]);

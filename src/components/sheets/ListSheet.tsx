@@ -1,8 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { CardItem, ListRow, type ListRowProps, Sheet, Text } from '../../components';
 import { GUTTER, SPACING } from '../../theme';
+import { CardItem } from '../layout/Card';
+import { ListRow, type ListRowProps } from '../rows/ListRow';
+import { Text } from '../text/Text';
+import { Sheet } from './Sheet';
 
 interface ListSheetProps<Item> {
   isOpen: boolean;

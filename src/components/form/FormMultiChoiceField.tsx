@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
 
-import { FieldRow, type IconName, MultiPickerSheet, type PickerOption } from '../../../components';
-import { useDisclosure } from '../../../hooks/useDisclosure';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { FieldRow } from '../rows/FieldRow';
+import type { PickerOption } from '../sheets/OptionList';
+import { MultiPickerSheet } from '../sheets/PickerSheet';
+import type { IconName } from '../text/Icon';
 
 interface FormMultiChoiceFieldProps<Values extends FieldValues> {
   control: Control<Values>;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import type { ProgressListener } from '../../domain/scheduling';
-import { type Action, useAction } from '../../hooks/useAction';
+import type { ProgressListener } from '../domain/scheduling';
+import { type Action, useAction } from './useAction';
 
 export interface ProgressAction<Arguments extends unknown[] = []> extends Action<Arguments, void> {
   /** From 0 to 1, or undefined before the first report. */

@@ -17,9 +17,9 @@ import {
 import type { PickedFile } from '../../domain/platform/documents';
 import type { ProgressListener } from '../../domain/scheduling';
 import { useAction } from '../../hooks/useAction';
+import { useProgressAction } from '../../hooks/useProgressAction';
 import { useServices } from '../../hooks/useServices';
 import { ProgressScreen } from './ProgressScreen';
-import { useProgressAction } from './useProgressAction';
 
 interface PickFileScreenProps {
   title: string;
