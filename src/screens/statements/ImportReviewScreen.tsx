@@ -23,6 +23,7 @@ import type { ReadingChoices } from '../../domain/statements/services';
 import { useAction } from '../../hooks/useAction';
 import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation';
 import { useProgressAction } from '../../hooks/useProgressAction';
+import { useDataVersion } from '../../hooks/useQuery';
 import { useServices } from '../../hooks/useServices';
 import type { CommitResult } from '../shared/CommitResultScreen';
 import { ProgressScreen } from '../shared/ProgressScreen';
@@ -55,7 +56,9 @@ export function ImportReviewScreen(props: ImportReviewScreenProps): ReactElement
   const [acceptedKeys, setAcceptedKeys] = useState(NO_DECISIONS.acceptedKeys);
   const [keptBalanceAccountIds, setKeptBalanceAccountIds] = useState(NO_DECISIONS.keptBalanceAccountIds);
   const addedRows = useMemo(() => (preview ? listAddedRows(preview, acceptedKeys) : []), [acceptedKeys, preview]);
-  const summaries = useMemo(() => summarizeImport(services, addedRows), [addedRows, services]);
+  const dataVersion = useDataVersion();
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- `dataVersion` stands for the stored balances.
+  const summaries = useMemo(() => summarizeImport(services, addedRows), [addedRows, dataVersion, services]);
   const leave = useLeaveConfirmation(!!preview?.newRows.length);
 
   const update = useAction(
