@@ -57,6 +57,7 @@ export function TransactionDetailScreen({ navigation, route }: ScreenProps<'Tran
   const closeScreen = useCloseScreen();
   const services = useServices();
   const { decimalMark, today } = useFormatter();
+  const { findAccount } = useLookups();
   const showCommitToast = useCommitToast();
   const deleteSheet = useDisclosure();
   const transaction = useRecord('transaction', id);
@@ -70,6 +71,8 @@ export function TransactionDetailScreen({ navigation, route }: ScreenProps<'Tran
 
   function duplicateTransaction(original: Transaction): void {
     const edits = { ...toFormValues(original, decimalMark), date: today, accountAmount: '', rate: '' };
+    if (findAccount(edits.accountId)?.archived) edits.accountId = '';
+    if (findAccount(edits.transferAccountId)?.archived) edits.transferAccountId = '';
     navigation.replace('DraftReview', { draft: buildDraft(services, { input: 'manual', edits }) });
   }
 

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestDevice } from '../../../../test/utils/createTestDevice';
 import { interruptWrites } from '../../../../test/utils/interruptWrites';
-import { fileTransaction } from '../../../../test/utils/records';
+import { commitRecords, fileTransaction } from '../../../../test/utils/records';
 import { capturePhrase, enterText, pressControl, renderApp } from '../../../../test/utils/renderApp';
 import { getDefaultCategoryId } from '../../../domain/categories/defaultCategories';
 
@@ -181,4 +181,28 @@ it("does not show a draft's phrase while amounts are hidden", async () => {
   await pressControl(/^1 draft to review/);
 
   expect(screen.queryByText(/4321/)).not.toBeOnTheScreen();
+});
+
+it('asks for an account when a transaction of an archived account is duplicated', async () => {
+  const { services } = await openLedger({});
+  const [account] = services.ledger.listRecords('account');
+  await act(() => commitRecords(services, 'account', { ...account!, archived: true }));
+  await pressControl(/^Corner Shop/);
+
+  await pressControl('Duplicate');
+
+  expect(screen.getByRole('button', { name: 'Account, Choose one' })).toBeOnTheScreen();
+});
+
+it("shows the error of a payee that a transfer's form hides", async () => {
+  await openLedger();
+  await pressControl('Add manually');
+  await pressControl(/^Payee/);
+  await enterText('Shop, company or person', 'x'.repeat(201));
+  await pressControl('Done');
+  await pressControl('Transfer', 'tab');
+
+  await pressControl('File it');
+
+  expect(screen.getByRole('alert', { name: /200/ })).toBeOnTheScreen();
 });
