@@ -5,14 +5,16 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { runInBackground } from '../domain/scheduling';
 import { EraseDeviceContext } from '../hooks/useEraseDevice';
 import { type NativeViews, NativeViewsContext } from '../hooks/useNativeViews';
+import { useObservable } from '../hooks/useObservable';
 import { ServicesContext } from '../hooks/useServices';
 import { FONT_SOURCES } from '../theme';
 import type { Adapters } from './adapters';
+import { getLauncher } from './launcher';
 import { RunningApp } from './RunningApp';
 import { StoppedApp } from './StoppedApp';
-import { useLaunch } from './useLaunch';
 
 void preventAutoHideAsync();
 
@@ -25,11 +27,16 @@ interface AppProps {
 
 export function App({ adapters, views, children }: AppProps): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
-  const { state, relaunch, eraseDevice } = useLaunch(adapters);
+  const launcher = getLauncher(adapters);
+  const state = useObservable(launcher);
+  const isErasing = state?.status === 'erasing';
   const isVisible = state !== undefined && (areFontsLoaded || fontError !== null);
   useEffect(() => {
     if (isVisible) hideSplashScreen();
   }, [isVisible]);
+  useEffect(() => {
+    if (isErasing) runInBackground(launcher.completeErase());
+  }, [isErasing, launcher]);
   if (!isVisible) return null;
 
   return (
@@ -39,12 +46,12 @@ export function App({ adapters, views, children }: AppProps): ReactElement | nul
           <NativeViewsContext value={views}>
             {state.status === 'running' ? (
               <ServicesContext value={state.services}>
-                <EraseDeviceContext value={eraseDevice}>
+                <EraseDeviceContext value={launcher.beginErase}>
                   <RunningApp>{children}</RunningApp>
                 </EraseDeviceContext>
               </ServicesContext>
             ) : (
-              <StoppedApp adapters={adapters} state={state} relaunch={relaunch} />
+              <StoppedApp adapters={adapters} state={state} relaunch={launcher.relaunch} />
             )}
           </NativeViewsContext>
         </KeyboardProvider>

@@ -7,7 +7,7 @@ import { RecoveryScreen } from '../screens/recovery/RecoveryScreen';
 import type { Adapters } from './adapters';
 import { DisplayProviders } from './DisplayProviders';
 import { recoverLedger } from './storage';
-import type { LaunchState } from './useLaunch';
+import type { LaunchState } from './launcher';
 
 interface StoppedAppProps {
   adapters: Adapters;

@@ -24,7 +24,8 @@ export async function renderApp(adapters: TestAdapters = createTestAdapters()): 
   const onServices = jest.fn();
   await adapters.databaseDriver.closeDatabase();
   render(
-    <App adapters={adapters} views={createTestViews(adapters)}>
+    // A copy, because the app launches only once for each set of adapters.
+    <App adapters={{ ...adapters }} views={createTestViews(adapters)}>
       <ServicesProbe onServices={onServices} />
     </App>,
   );

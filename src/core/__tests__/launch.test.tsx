@@ -36,3 +36,15 @@ it('rebuilds a corrupt database once the user confirms', async () => {
 
   expect(await screen.findByText('Corner Shop')).toBeOnTheScreen();
 });
+
+it('opens the ledger once when the app is mounted twice', async () => {
+  const { adapters } = await createTestDevice();
+  const openDatabase = jest.spyOn(adapters.databaseDriver, 'openDatabase');
+  const app = <App adapters={adapters} views={createTestViews(adapters)} />;
+  render(app).unmount();
+
+  render(app);
+
+  await screen.findByText('No transactions yet');
+  expect(openDatabase).toHaveBeenCalledTimes(1);
+});
