@@ -19,6 +19,9 @@ export async function openDatabase(driver: DatabaseDriver): Promise<Database> {
   const database = await driver.openDatabase();
   database.all(sql`pragma journal_mode = wal`);
   database.run(sql`pragma synchronous = normal`);
+  // An import rewrites the same index pages again and again: keep 16 MB of them, and checkpoint every 32 MB.
+  database.run(sql`pragma cache_size = -16000`);
+  database.all(sql`pragma wal_autocheckpoint = 8000`);
   applyMigrations(database);
   return database;
 }

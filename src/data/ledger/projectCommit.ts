@@ -29,11 +29,16 @@ async function readNewContent({ objects }: Repository, { path, after }: PathChan
   return blob?.content;
 }
 
-async function projectChunk(repository: Repository, changes: readonly PathChange[]): Promise<void> {
+async function projectChunk(
+  repository: Repository,
+  changes: readonly PathChange[],
+  yieldIfDue: ReturnType<typeof createYielder>,
+): Promise<void> {
   const { fileSystem, index, journal } = repository;
   const writes: FileWrite[] = [];
   const recordChanges: RecordFileChange[] = [];
   for (const change of changes) {
+    await yieldIfDue();
     const { path, before, after } = change;
     const bytes = await readNewContent(repository, change);
     if (bytes || before?.isSafe) writes.push({ path: getWorkingTreePath(path), bytes });
@@ -44,7 +49,10 @@ async function projectChunk(repository: Repository, changes: readonly PathChange
   }
 
   journal.recordWrites(writes);
-  for (const { path, bytes } of writes) await (bytes ? fileSystem.writeFile(path, bytes) : fileSystem.deletePath(path));
+  for (const { path, bytes } of writes) {
+    await (bytes ? fileSystem.writeFileInPlace(path, bytes) : fileSystem.deletePath(path));
+    await yieldIfDue();
+  }
   const deletedPaths = writes.filter(({ bytes }) => !bytes).map(({ path }) => path);
   await deleteEmptyDirectories(fileSystem, deletedPaths);
   index.applyFileChanges(recordChanges);
@@ -66,7 +74,7 @@ export async function projectCommit(
 
   async function projectChanges(isIncluded: (change: PathChange) => boolean, chunkSize: number): Promise<void> {
     for (const chunk of splitIntoChunks(changes.filter(isIncluded), chunkSize)) {
-      await projectChunk(repository, chunk);
+      await projectChunk(repository, chunk, yieldIfDue);
       completedCount += chunk.length;
       onProgress?.({ completedCount, totalCount: changes.length });
       await yieldIfDue();

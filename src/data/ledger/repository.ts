@@ -1,9 +1,9 @@
 import { init } from 'isomorphic-git';
 
 import type { Cryptography } from '../../domain/platform/device';
-import type { FileSystem } from '../../domain/platform/storage';
 import { encodeText } from '../bytes';
 import type { Database } from '../database/database';
+import type { AtomicFileSystem } from '../files/atomicFileSystem';
 import { GIT_DIRECTORY, WORKING_TREE_DIRECTORY } from '../files/directories';
 import { createWriteJournal, type WriteJournal } from '../files/writeJournal';
 import { readTreeId } from '../git/commits';
@@ -16,8 +16,7 @@ import { createLedgerIndex, type LedgerIndex } from './index/ledgerIndex';
 export interface Storage {
   cryptography: Cryptography;
   database: Database;
-  /** Its `writeFile` must be atomic. */
-  fileSystem: FileSystem;
+  fileSystem: AtomicFileSystem;
 }
 
 /** The git repository, which is the source of truth, with the index that projects it. */
