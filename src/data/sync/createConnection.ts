@@ -1,7 +1,7 @@
 import { AppError } from '../../domain/errors';
 import type { PersistedState, Preferences } from '../../domain/preferences/preferences';
 import { getRecordKind } from '../../domain/records/paths';
-import type { ProgressListener } from '../../domain/scheduling';
+import { type ProgressListener, runInBackground } from '../../domain/scheduling';
 import {
   type ConnectionPreview,
   type ConnectionProgress,
@@ -109,8 +109,11 @@ export function createConnection(dependencies: ConnectionDependencies): Connecti
       const inspection = inspections.get(preview);
       if (!inspection) throw new Error('preview must be an object that inspectRemote returned');
       await runner.runExclusively(() => applyInspection(inspection, startPhase('applying', { onProgress })));
-      await runner.runSync({ onPushProgress: startPhase('uploading', { onProgress }) });
-      store.objects.releasePackCache();
+      startPhase('uploading', { onProgress });
+      // The first push proves the connection. Further batches, such as years of receipts, show as pending.
+      await new Promise((resolve) => {
+        runInBackground(runner.runSync({ onPushProgress: resolve }).then(store.objects.releasePackCache).then(resolve));
+      });
     },
     async replaceToken(tokenText, usernameText) {
       const token = parseToken(tokenText);
