@@ -111,8 +111,11 @@ export function createConnection(dependencies: ConnectionDependencies): Connecti
       await runner.runExclusively(() => applyInspection(inspection, startPhase('applying', { onProgress })));
       startPhase('uploading', { onProgress });
       // The first push proves the connection. Further batches, such as years of receipts, show as pending.
-      await new Promise((resolve) => {
-        runInBackground(runner.runSync({ onPushProgress: resolve }).then(store.objects.releasePackCache).then(resolve));
+      await new Promise<void>((resolve) => {
+        const onPushProgress: ProgressListener = ({ completedCount, totalCount }) => {
+          if (completedCount < totalCount) resolve();
+        };
+        runInBackground(runner.runSync({ onPushProgress }).then(store.objects.releasePackCache).then(resolve));
       });
     },
     async replaceToken(tokenText, usernameText) {

@@ -30,8 +30,9 @@ export interface Sync extends Observable<SyncStatus> {
   inspectRemote(settings: ConnectionSettings, options?: InspectOptions): Promise<ConnectionPreview>;
   /**
    * Step 2, with the object that step 1 returned. Stores the token and `preferences.authorName`, merges the two
-   * ledgers and pushes. A failed push does not reject: it shows in the status. If `ledger.isCreated()` is still false
-   * afterwards, ask for a home currency and call `initializeLedger`. To change the remote, disconnect first.
+   * ledgers and pushes; a large upload goes on after it resolves. A failed push does not reject: it shows in the
+   * status. If `ledger.isCreated()` is still false afterwards, ask for a home currency and call `initializeLedger`.
+   * To change the remote, disconnect first.
    */
   completeConnection(preview: ConnectionPreview, onProgress?: (progress: ConnectionProgress) => void): Promise<void>;
   /** Stores `token` once it has proved read and write access, then syncs. An undefined `username` keeps the old one. */
