@@ -58,7 +58,7 @@ export function startQueue(services: Services): () => void {
   return stopQueue;
 }
 
-export function getNewestDraft({ drafts }: Services): Draft {
+function getNewestDraft({ drafts }: Services): Draft {
   return drafts.getState().drafts[0];
 }
 

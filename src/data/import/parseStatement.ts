@@ -2,7 +2,7 @@ import { AppError } from '../../domain/errors';
 import { interpretStatement } from '../../domain/statements/interpretStatement';
 import { assertFileSize, assertLineCount } from '../../domain/statements/limits';
 import type { ParsedStatement, StatementOptions, StatementSource } from '../../domain/statements/types';
-import { decodeText } from './decodeText';
+import { decodeStatement } from './decodeStatement';
 import { readCamt } from './readCamt';
 import { readCsv } from './readCsv';
 import { readOfx } from './readOfx';
@@ -25,7 +25,7 @@ function assertNotBinaryFormat(bytes: Uint8Array): void {
 export async function readStatementSource(bytes: Uint8Array): Promise<StatementSource> {
   assertFileSize(bytes.length);
   assertNotBinaryFormat(bytes);
-  const text = decodeText(bytes).replace(/\r\n?/g, '\n');
+  const text = decodeStatement(bytes).replace(/\r\n?/g, '\n');
   assertLineCount(text);
   const prefix = text.trimStart().slice(0, FORMAT_PREFIX_LENGTH);
   if (prefix === '') throw new AppError('statements.emptyFile');

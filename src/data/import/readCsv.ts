@@ -1,8 +1,8 @@
+import { countMatches, findMaxBy } from '../../domain/collections';
 import Papa from 'papaparse';
 
 import { AppError } from '../../domain/errors';
 import { createYielder } from '../../domain/scheduling';
-import { countMatches, findMaxBy } from '../../domain/statements/collections';
 import { isKnownHeader, isTransactionLike } from '../../domain/statements/csv/tableStructure';
 import { assertRowCount, MAX_COLUMN_COUNT, MAX_TITLE_ROW_COUNT } from '../../domain/statements/limits';
 import type { TableRow, TableSource } from '../../domain/statements/types';

@@ -48,8 +48,8 @@ export function createBudgetQueries(database: Database, ledger: Ledger): BudgetQ
   );
   let cache: { budgets: readonly Budget[]; homeCurrency: string; periods: BudgetPeriod[] } | undefined;
 
-  /** The `pendingCount` of a monthly total also counts income, which no budget waits for. */
-  function excludePendingIncome<Row extends Spending>(row: Row, range: SpendingRange): Row {
+  /** The `pendingCount` of a monthly total counts each split, and a budget counts transactions. */
+  function recountPending<Row extends Spending>(row: Row, range: SpendingRange): Row {
     if (row.pendingCount === 0) return row;
     const { monthStartDay } = ledger.getSettings();
     const { startDate } = getMonthRange(range.startMonth, monthStartDay);
@@ -69,8 +69,8 @@ export function createBudgetQueries(database: Database, ledger: Ledger): BudgetQ
     listSpending: (month) =>
       getMonthStatement()
         .all({ month })
-        .map((row) => excludePendingIncome(row, { categoryId: row.categoryId, startMonth: month, endMonth: month })),
+        .map((row) => recountPending(row, { categoryId: row.categoryId, startMonth: month, endMonth: month })),
     sumSpending: (range) =>
-      excludePendingIncome(getSumStatement().get({ ...range }) ?? { spentMinor: 0, pendingCount: 0 }, range),
+      recountPending(getSumStatement().get({ ...range }) ?? { spentMinor: 0, pendingCount: 0 }, range),
   };
 }

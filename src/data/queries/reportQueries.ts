@@ -18,7 +18,7 @@ interface GroupStatement {
   all(values: Record<string, unknown>): SpendingGroup[];
 }
 
-/** Reads the entries, because a category's stored `pendingCount` also counts its income. */
+/** Reads the entries, because a category's stored `pendingCount` counts splits, not transactions. */
 function prepareCategoryGroups(database: Database): GroupStatement {
   const { categoryId, date } = categoryEntries;
   const usedIds = database.select({ id: categoryTotals.categoryId }).from(categoryTotals).where(IS_IN_MONTHS);

@@ -16,7 +16,6 @@ export interface StatusStore extends Observable<SyncStatus> {
   updateStatus(changes: Partial<SyncOutcome>): void;
   /** Counts the pending commits and the open conflicts again. */
   refreshCounts(): Promise<void>;
-  /** Newest first. Empty for a local-only ledger. */
 }
 
 export function createStatusStore(

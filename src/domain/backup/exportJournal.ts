@@ -1,7 +1,7 @@
+import { memoizeByText } from '../collections';
 import { allocateMinorUnits, toMinorUnits } from '../money/amounts';
 import type { Account, Transaction } from '../records/schemas';
 import type { ProgressListener } from '../scheduling';
-import { memoizeByText } from '../statements/collections';
 import type { TransactionEffects } from '../transactions/effects';
 import { type DisplayNames, type ExportServices, exportTransactions, type TextFormat } from './exportTransactions';
 import { escapeAccountName, formatJournalEntry, type Posting } from './journalSyntax';

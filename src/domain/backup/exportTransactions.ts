@@ -1,13 +1,15 @@
+import { getAccountCurrencies } from '../accounts/getAccountCurrencies';
+import { listTransactionIds } from '../transactions/listTransactionIds';
 import { splitIntoChunks } from '../collections';
 import type { Transaction } from '../records/schemas';
 import { createYielder, type ProgressListener } from '../scheduling';
 import type { Services } from '../services';
 import { computeEffects, type LedgerContext, type TransactionEffects } from '../transactions/effects';
-import type { TransactionFilter, TransactionListItem } from '../transactions/queries';
+import type { TransactionFilter } from '../transactions/queries';
 import { assertNoConflicts, getExportName } from './exportBackup';
 import { shareExport } from './shareExport';
 
-const PAGE_SIZE = 100;
+const WRITE_CHUNK_SIZE = 100;
 
 export type ExportServices = Pick<Services, 'documents' | 'fileSystem' | 'ledger' | 'today' | 'transactions'>;
 
@@ -24,18 +26,6 @@ export interface TextFormat {
   formatTransaction(transaction: Transaction, effects: TransactionEffects): string;
 }
 
-async function listIdsOldestFirst({ transactions }: ExportServices, filter: TransactionFilter): Promise<string[]> {
-  const ids: string[] = [];
-  const yieldIfDue = createYielder();
-  let page: TransactionListItem[] = [];
-  do {
-    page = transactions.listTransactions({ filter, limit: PAGE_SIZE, after: page.at(-1) });
-    ids.push(...page.map(({ id }) => id));
-    await yieldIfDue();
-  } while (page.length === PAGE_SIZE);
-  return ids.reverse();
-}
-
 /** Streams the transactions that match `filter` into a text file, and shares it. */
 export async function exportTransactions(
   services: ExportServices,
@@ -46,7 +36,7 @@ export async function exportTransactions(
   assertNoConflicts(services);
   const context: LedgerContext = {
     settings: ledger.getSettings(),
-    accountCurrencies: new Map(ledger.listRecords('account').map(({ id, currency }) => [id, currency])),
+    accountCurrencies: getAccountCurrencies(ledger),
   };
 
   function formatRecord(id: string): string {
@@ -56,11 +46,11 @@ export async function exportTransactions(
 
   async function writeFile(path: string): Promise<void> {
     const encoder = new TextEncoder();
-    const ids = await listIdsOldestFirst(services, filter);
+    const ids = (await listTransactionIds(services, filter)).reverse();
     let completedCount = 0;
     const yieldIfDue = createYielder(() => onProgress?.({ completedCount, totalCount: ids.length }));
     await fileSystem.appendFile(path, encoder.encode(format.header));
-    for (const chunk of splitIntoChunks(ids, PAGE_SIZE)) {
+    for (const chunk of splitIntoChunks(ids, WRITE_CHUNK_SIZE)) {
       await fileSystem.appendFile(path, encoder.encode(chunk.map(formatRecord).join('')));
       completedCount += chunk.length;
       await yieldIfDue();

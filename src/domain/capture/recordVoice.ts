@@ -4,7 +4,7 @@ import type { Services } from '../services';
 
 export const MAX_RECORDING_MS = 60_000;
 /** Anything shorter is a tap, and a transcription model may invent words for it. */
-export const MIN_RECORDING_MS = 600;
+const MIN_RECORDING_MS = 600;
 export const PROGRESS_INTERVAL_MS = 100;
 
 export type RecordingOutcome = 'keep' | 'cancel';

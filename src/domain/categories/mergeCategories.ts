@@ -1,3 +1,4 @@
+import { listTransactionIds } from '../transactions/listTransactionIds';
 import { listCategoryBudgets } from '../budgets/editBudgets';
 import { planBudgetMerge } from '../budgets/planBudgetMerge';
 import { AppError } from '../errors';
@@ -6,8 +7,6 @@ import type { Ledger, LedgerCommit, RecordChange } from '../ledger/ledger';
 import type { Bill } from '../records/schemas';
 import { createYielder, type ProgressListener } from '../scheduling';
 import type { Services } from '../services';
-
-const PAGE_SIZE = 200;
 
 export interface CategoryMerge {
   sourceId: string;
@@ -45,17 +44,12 @@ async function planTransactionMoves(
 ): Promise<RecordChange[]> {
   const yieldIfDue = createYielder();
   const updatedAt = clock.getNow().toISOString();
-  const request = { filter: { categoryIds: [merge.sourceId] }, limit: PAGE_SIZE };
   const changes: RecordChange[] = [];
-  let page = transactions.listTransactions(request);
-  while (page.length > 0) {
-    for (const { id } of page) {
-      const transaction = replaceCategoryId(getRecord(ledger, 'transaction', id), merge);
-      const splits = transaction.splits?.map((split) => replaceCategoryId(split, merge));
-      changes.push(putRecord('transaction', { ...transaction, splits, updatedAt }));
-      await yieldIfDue();
-    }
-    page = transactions.listTransactions({ ...request, after: page.at(-1) });
+  for (const id of await listTransactionIds({ transactions }, { categoryIds: [merge.sourceId] })) {
+    const transaction = replaceCategoryId(getRecord(ledger, 'transaction', id), merge);
+    const splits = transaction.splits?.map((split) => replaceCategoryId(split, merge));
+    changes.push(putRecord('transaction', { ...transaction, splits, updatedAt }));
+    await yieldIfDue();
   }
   return changes;
 }

@@ -31,7 +31,7 @@ export interface MoneyParts {
   suffix: string;
 }
 
-export const MINUS_SIGN = '−';
+const MINUS_SIGN = '−';
 export const NO_BREAK_SPACE = '\u00A0';
 const HIDDEN_DIGITS = '••••';
 

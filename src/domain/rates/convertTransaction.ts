@@ -1,3 +1,4 @@
+import { getAccountCurrencies } from '../accounts/getAccountCurrencies';
 import { computeRate, convertAmount, Decimal, roundAmount } from '../money/amounts';
 import type { Transaction } from '../records/schemas';
 import { CHARGED_RATE_SOURCE, USER_RATE_SOURCE } from '../records/userFields';
@@ -17,7 +18,7 @@ const NO_RATE = { rate: undefined, rateDate: undefined, rateSource: undefined, i
 const NO_ACCOUNT_AMOUNT = { accountAmount: undefined, isAccountAmountEstimated: undefined };
 
 export function getConversionContext({ ledger, rates }: Pick<Services, 'ledger' | 'rates'>): ConversionContext {
-  const currenciesById = new Map(ledger.listRecords('account').map(({ id, currency }) => [id, currency]));
+  const currenciesById = getAccountCurrencies(ledger);
   return {
     homeCurrency: ledger.getSettings().homeCurrency,
     findAccountCurrency: (accountId) => currenciesById.get(accountId),

@@ -20,7 +20,7 @@ function isJsonObject(value: unknown): value is JsonObject {
 }
 
 /** Parses `text` without validating it. A known field that is null counts as absent. */
-function parseFields(kind: RecordKind, text: string): JsonObject {
+function parseJsonFields(kind: RecordKind, text: string): JsonObject {
   const fields: unknown = JSON.parse(text.startsWith('\uFEFF') ? text.slice(1) : text);
   if (!isJsonObject(fields)) throw new SyntaxError('The top-level value is not an object');
   const { shape } = RECORD_SCHEMAS[kind];
@@ -45,7 +45,7 @@ export function findRecordProblem(kind: RecordKind, fields: object): FileProblem
 export function parseRecordFile<Kind extends RecordKind>(kind: Kind, text: string): ParsedRecord<Kind> {
   let fields: JsonObject;
   try {
-    fields = parseFields(kind, text);
+    fields = parseJsonFields(kind, text);
   } catch {
     return { problem: { reason: 'invalidJson' } };
   }
@@ -55,7 +55,7 @@ export function parseRecordFile<Kind extends RecordKind>(kind: Kind, text: strin
 
 /** Parses `text` that `parseRecordFile` has already accepted. */
 export function parseValidRecordFile<Kind extends RecordKind>(kind: Kind, text: string): RecordByKind[Kind] {
-  return parseFields(kind, text) as RecordByKind[Kind];
+  return parseJsonFields(kind, text) as RecordByKind[Kind];
 }
 
 /** Writes known fields in schema order, then unknown fields, so that equal records have equal bytes. */

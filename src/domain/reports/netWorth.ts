@@ -1,9 +1,9 @@
+import { createLatestRateConverter } from '../rates/convertAtLatestRate';
 import { type AccountBalance, listBalances, sumBalances } from '../accounts/balances';
 import type { EntryTotal } from '../accounts/queries';
 import { getCurrentMonth } from '../budgets/budgetMonth';
 import { countMonthsBetween } from '../dates/calendar';
 import { getMonthRange, shiftMonth } from '../dates/months';
-import { convertAmount, fromMinorUnits, toMinorUnits } from '../money/amounts';
 import type { Services } from '../services';
 import { getFirstMonth } from './periods';
 
@@ -49,22 +49,6 @@ function loadAccountChanges(
       : changesByKey.get(month + accountId);
 }
 
-/** Returns a conversion at the latest rates that reads the rate of each of `currencies` only once. */
-function loadConversion(
-  { ledger, rates }: NetWorthServices,
-  currencies: string[],
-): (minorUnits: number, currency: string) => number | null {
-  const { homeCurrency } = ledger.getSettings();
-  const foreignCurrencies = [...new Set(currencies)].filter((currency) => currency !== homeCurrency);
-  const ratesByCurrency = new Map(foreignCurrencies.map((base) => [base, rates.findLatestRate(base, homeCurrency)]));
-  return (minorUnits, currency) => {
-    if (currency === homeCurrency || minorUnits === 0) return minorUnits;
-    const rate = ratesByCurrency.get(currency);
-    const amount = fromMinorUnits(minorUnits, currency);
-    return rate ? toMinorUnits(convertAmount(amount, rate.value, homeCurrency), homeCurrency) : null;
-  };
-}
-
 function buildPoint(date: string, balances: AccountBalance[]): NetWorthPoint {
   return { date, balances, ...sumBalances(balances) };
 }
@@ -81,10 +65,7 @@ export function getNetWorthHistory(services: NetWorthServices, maxMonthCount: nu
   const monthCount = Math.min(countMonthsBetween(getFirstMonth(services), currentMonth) + 1, maxMonthCount);
   const latest = buildPoint(services.today.getState().date, listBalances(services));
   const findChange = loadAccountChanges(services, shiftMonth(currentMonth, 1 - monthCount));
-  const convertToHome = loadConversion(
-    services,
-    latest.balances.map(({ currency }) => currency),
-  );
+  const convertToHome = createLatestRateConverter(services);
 
   function revertMonth(balance: AccountBalance, month: string): AccountBalance {
     const change = findChange(balance.accountId, month);

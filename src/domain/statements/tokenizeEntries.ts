@@ -1,6 +1,6 @@
+import { memoizeByText } from '../collections';
 import { createYielder } from '../scheduling';
 import { type AmountToken, isBlankText, tokenizeAmount } from './amountText';
-import { memoizeByText } from './collections';
 import { type DateReadings, hasDateReading, readDateText } from './dateText';
 import { addDecimalEvidence, type DecimalEvidence } from './decimalMark';
 import type { Direction, RawEntry, SkippedRow, SkipReason } from './types';

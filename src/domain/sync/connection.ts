@@ -5,7 +5,7 @@ import { normalizeRemoteUrl } from './remoteUrl';
 import type { RemoteLocation } from './status';
 
 export const DEFAULT_BRANCH = 'main';
-export const MAX_AUTHOR_NAME_LENGTH = 60;
+const MAX_AUTHOR_NAME_LENGTH = 60;
 
 /** The characters and sequences that git-check-ref-format(1) forbids. */
 const INVALID_BRANCH = /[\u0000- \u007F~^:?*[\\]|\.\.|@\{|\/[/.]|^[-/.]|[/.]$|\.lock(\/|$)|^(@|HEAD)$|^.{201}/;

@@ -18,7 +18,7 @@ import { getTransactionType, type TransactionType } from './effects';
 
 export const MAX_PAYEE_LENGTH = 200;
 export const MAX_NOTE_LENGTH = 2_000;
-export const MAX_TAG_LENGTH = 40;
+const MAX_TAG_LENGTH = 40;
 
 export interface SplitFormValues {
   categoryId: string;

@@ -1,6 +1,6 @@
+import { countMatches, findMaxBy } from '../../collections';
 import { createYielder } from '../../scheduling';
 import { isBlankText, readAmountText, tokenizeAmount } from '../amountText';
-import { countMatches, findMaxBy } from '../collections';
 import { isDateText } from '../dateText';
 import { addDecimalEvidence, type DecimalEvidence, resolveDecimalMark } from '../decimalMark';
 import type { ColumnRole } from '../types';

@@ -1,5 +1,5 @@
+import { countMatches, findMaxBy } from '../../collections';
 import { readCurrencyCode } from '../amountText';
-import { countMatches, findMaxBy } from '../collections';
 import { hasDateReading, readDateText } from '../dateText';
 import type { Ambiguity, ColumnMapping, ColumnRole, Resolution, StatementOptions, TableRow } from '../types';
 import { readDirection, readUnsettledStatus } from '../vocabulary';

@@ -1,4 +1,4 @@
-import { countMatches } from '../collections';
+import { countMatches } from '../../collections';
 import { interpretEntries } from '../interpretEntries';
 import { assertRowCount, MAX_ROW_COUNT } from '../limits';
 import type { SignHint } from '../signRules';

@@ -1,4 +1,4 @@
-import { countMatches } from '../collections';
+import { countMatches } from '../../collections';
 import type { StatementOptions } from '../types';
 import { type ColumnProfile, findNamedColumn } from './columnProfiles';
 import { isExcludedFromRole, scoreHeader } from './headerVocabulary';

@@ -1,4 +1,4 @@
-import { countMatches, findMaxBy } from '../collections';
+import { countMatches, findMaxBy } from '../../collections';
 import type { ColumnProfile } from './columnProfiles';
 
 export type MoneyColumns = Partial<Record<'amount' | 'debit' | 'credit' | 'fee' | 'balance', ColumnProfile>>;

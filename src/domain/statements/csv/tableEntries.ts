@@ -1,6 +1,6 @@
+import { memoizeByText } from '../../collections';
 import { createYielder } from '../../scheduling';
 import { readCurrencyCode } from '../amountText';
-import { memoizeByText } from '../collections';
 import type { ColumnMapping, RawEntry, SkipReason, TableRow } from '../types';
 import { isBalanceLabel, readUnsettledStatus } from '../vocabulary';
 import { normalizeHeader } from './headerVocabulary';

@@ -1,6 +1,6 @@
+import { countMatches, findMaxBy, findMode } from '../../collections';
 import { AppError } from '../../errors';
 import { tokenizeAmount } from '../amountText';
-import { countMatches, findMaxBy, findMode } from '../collections';
 import { hasDateReading, isDateText, readDateText } from '../dateText';
 import { MAX_TITLE_ROW_COUNT } from '../limits';
 import { COLUMN_ROLES, type ColumnRole, type TableRow } from '../types';

@@ -1,4 +1,4 @@
-import { splitIntoChunks, sumItems } from '../../collections';
+import { splitIntoChunks, sumItems, memoizeByText } from '../../collections';
 import { getRecord } from '../../ledger/changes';
 import { allocateMinorUnits, fromMinorUnits, MAX_MINOR_UNITS, toMinorUnits } from '../../money/amounts';
 import { getConversionContext } from '../../rates/convertTransaction';
@@ -8,7 +8,6 @@ import type { Services } from '../../services';
 import { buildTransaction } from '../../transactions/editTransactions';
 import { suggestFields } from '../../transactions/suggestFields';
 import { MAX_NOTE_LENGTH, MAX_PAYEE_LENGTH } from '../../transactions/transactionForm';
-import { memoizeByText } from '../collections';
 import type { SkipReason, StatementRow } from '../types';
 import type { FileCategories } from './importCategories';
 import { buildImportLink, listImportLinks } from './importLinks';

@@ -1,9 +1,9 @@
+import { memoizeByText } from '../../collections';
 import { buildDefaultCategories } from '../../categories/defaultCategories';
 import { deriveId } from '../../records/ids';
 import type { Category } from '../../records/schemas';
 import type { Services } from '../../services';
 import { normalizeText } from '../../text';
-import { memoizeByText } from '../collections';
 import type { StatementRow } from '../types';
 
 /** A column with more unknown names than this holds something other than categories. */

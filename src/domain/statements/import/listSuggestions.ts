@@ -1,11 +1,11 @@
-import { groupItems } from '../../collections';
+import { getAccountCurrencies } from '../../accounts/getAccountCurrencies';
+import { groupItems, memoizeByText } from '../../collections';
 import { addDays, DAY_IN_MS } from '../../dates/calendar';
 import { getMonthRange } from '../../dates/months';
 import { createYielder } from '../../scheduling';
 import type { Services } from '../../services';
 import { normalizeText } from '../../text';
 import { getTransactionType } from '../../transactions/effects';
-import { memoizeByText } from '../collections';
 import type { LedgerEntry } from '../services';
 import type { ImportRow, ImportRows } from './buildImportRows';
 import { listAccountLinks } from './importLinks';
@@ -88,7 +88,7 @@ export async function listSuggestions(
   { newRows, importedLinks }: ImportRows,
   importIds: ReadonlyMap<string, string>,
 ): Promise<Suggestion[]> {
-  const currenciesById = new Map(services.ledger.listRecords('account').map(({ id, currency }) => [id, currency]));
+  const currenciesById = getAccountCurrencies(services.ledger);
   const getDayNumber = memoizeByText((date) => Date.parse(date) / DAY_IN_MS);
   const entriesByAmount = groupItems(await listNearbyEntries(services, newRows), ({ amountMinor }) =>
     String(amountMinor),

@@ -42,7 +42,7 @@ export function getFileSignature({ format, layout }: ParsedStatement): string {
   return layout?.signature ?? format;
 }
 
-export function listAccountIds(sections: readonly StatementSection[]): string[] {
+function listAccountIds(sections: readonly StatementSection[]): string[] {
   return [...new Set(sections.flatMap(({ accountId }) => accountId ?? []))];
 }
 

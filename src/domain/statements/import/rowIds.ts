@@ -1,10 +1,10 @@
+import { memoizeByText } from '../../collections';
 import { parse as parseUuid, stringify as stringifyUuid } from 'uuid';
 
 import type { Cryptography } from '../../platform/device';
 import { getIdName, ID_NAMESPACE } from '../../records/ids';
 import type { Transaction } from '../../records/schemas';
 import { normalizeText } from '../../text';
-import { memoizeByText } from '../collections';
 
 const NAMESPACE_BYTES = parseUuid(ID_NAMESPACE);
 const textEncoder = new TextEncoder();

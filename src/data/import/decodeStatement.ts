@@ -14,7 +14,7 @@ function selectSample(bytes: Uint8Array): Uint8Array {
 }
 
 /** @throws AppError `statements.unknownEncoding` */
-export function decodeText(bytes: Uint8Array): string {
+export function decodeStatement(bytes: Uint8Array): string {
   try {
     return new TextDecoder(detect(selectSample(bytes)) ?? undefined).decode(bytes);
   } catch (error) {
