@@ -5,7 +5,7 @@ import { deleteRecord, putRecord } from '../ledger/changes';
 import { buildCashAccount } from '../ledger/initializeLedger';
 import type { ChangeSet, InvalidFile, LedgerCommit, RecordChange } from '../ledger/ledger';
 import { RECEIPT_DIRECTORY, SETTINGS_PATH } from '../records/paths';
-import { FORMAT_VERSION, type LedgerRecord, type Bill } from '../records/schemas';
+import { FORMAT_VERSION, type LedgerRecord, type Bill, type Budget } from '../records/schemas';
 import { isSameValue } from '../records/userFields';
 import { createYielder, type ProgressListener } from '../scheduling';
 import type { Services } from '../services';
@@ -51,6 +51,12 @@ function listUnusedAccountChanges(
     .map(({ id }) => deleteRecord('account', id));
 }
 
+/** A merge archives a category and adds its limits to another's, so restoring them would count them twice. */
+function isMergedBudget({ ledger }: Pick<Services, 'ledger'>, { kind, id, record }: BackupRecord): boolean {
+  if (kind !== 'budget' || ledger.findRecord(kind, id)) return false;
+  return ledger.findRecord('category', (record as Budget).categoryId)?.archived === true;
+}
+
 async function mergeRecords(
   { accounts, ledger }: RestoreServices,
   backup: Backup,
@@ -64,9 +70,8 @@ async function mergeRecords(
   for (const backupRecord of backup.records) {
     const { kind, id, sourceFile } = backupRecord;
     const { path } = sourceFile;
-    const outcome = conflictIds.has(id)
-      ? 'kept'
-      : getMergeOutcome(backupRecord, ledger.findRecord(kind, id), isLedgerEmpty);
+    const isKept = conflictIds.has(id) || isMergedBudget({ ledger }, backupRecord);
+    const outcome = isKept ? 'kept' : getMergeOutcome(backupRecord, ledger.findRecord(kind, id), isLedgerEmpty);
     if (outcome === 'added' && ledgerPaths.has(path)) problems.push({ path, reason: 'pathOccupied' });
     else records[outcome].push(backupRecord);
     await yieldIfDue();
