@@ -5,6 +5,7 @@ const M4A_HEADER = new TextEncoder().encode('\0\0\0\x18ftypM4A \0\0\0\0M4A isom'
 
 export interface FakeRecorder extends Recorder {
   isRecording(): boolean;
+  playedUris: string[];
   /** Sets the bytes that `stopRecording` resolves to. */
   setAudio(bytes: Uint8Array): void;
   setLevel(level: number): void;
@@ -14,6 +15,7 @@ export function createFakeRecorder(): FakeRecorder {
   let audio: Uint8Array = M4A_HEADER;
   let inputLevel = 0.5;
   let isRecording = false;
+  const playedUris: string[] = [];
 
   return {
     async startRecording() {
@@ -26,6 +28,8 @@ export function createFakeRecorder(): FakeRecorder {
       isRecording = false;
       return audio;
     },
+    playRecording: async (uri) => void playedUris.push(uri),
+    playedUris,
     isRecording: () => isRecording,
     setAudio(bytes) {
       audio = bytes;

@@ -1,4 +1,5 @@
 import { type DefaultValues, type FieldErrors, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { FormError } from '../domain/forms';
 import { useErrorMessage } from './useErrorMessage';
@@ -38,5 +39,9 @@ export function useParsedForm<Values extends FieldValues, Fields>(
       }
     },
   });
-  return { ...form, submitFields: (onSubmit) => form.handleSubmit((values) => onSubmit(parseValues(values)))() };
+  // The keyboard would cover an invalid row. An invalid text field takes the focus again.
+  return {
+    ...form,
+    submitFields: (onSubmit) => form.handleSubmit((values) => onSubmit(parseValues(values)), Keyboard.dismiss)(),
+  };
 }

@@ -8,6 +8,7 @@ import {
 import { Platform } from 'react-native';
 
 import type { Recorder } from '../../domain/platform/media';
+import { playRecording } from './playRecording';
 import { consumeTemporaryFile } from './temporaryFiles';
 
 // LOW_QUALITY records AMR on Android, which transcription services refuse.
@@ -40,6 +41,8 @@ export function createRecorder(): Recorder {
   }
 
   return {
+    playRecording,
+
     async startRecording() {
       if (recorder) throw new Error('startRecording was called during a recording');
       recorder = new AudioModule.AudioRecorder(RECORDING_OPTIONS);

@@ -20,4 +20,6 @@ export interface Recorder {
   getLevel(): number;
   /** Resolves to the AAC audio in an m4a container, and deletes the recorder's temporary file. */
   stopRecording(): Promise<Uint8Array>;
+  /** Resolves when the audio at `uri` ends, or when `signal` stops it. */
+  playRecording(uri: string, signal: AbortSignal): Promise<void>;
 }

@@ -16,6 +16,7 @@ import type { ScreenProps } from '../../navigation/routeParams';
 import { ReceiptCard } from '../receipts/ReceiptCard';
 import { TransactionFormFields } from '../transactions/form/TransactionFormFields';
 import { DraftStatusBanner } from './DraftStatusBanner';
+import { VoiceNoteCard } from './VoiceNoteCard';
 
 export function DraftReviewScreen({ navigation, route }: ScreenProps<'DraftReview'>): ReactElement {
   const { t } = useTranslation();
@@ -65,6 +66,7 @@ export function DraftReviewScreen({ navigation, route }: ScreenProps<'DraftRevie
   return (
     <Screen header={header} footer={footer}>
       <DraftStatusBanner draft={draft} />
+      {!!draft.audioPath && <VoiceNoteCard audioPath={draft.audioPath} />}
       <TransactionFormFields
         control={form.control}
         missingFields={listMissingFields(draft)}
