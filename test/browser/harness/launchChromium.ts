@@ -20,10 +20,10 @@ export function findChromium(): string {
 }
 
 /** The caller closes the browser, after a signal too. */
-export function launchChromium(): Promise<Browser> {
+export function launchChromium(extraFlags: string[] = []): Promise<Browser> {
   return chromium.launch({
     executablePath: findChromium(),
-    args: CHROMIUM_FLAGS,
+    args: [...CHROMIUM_FLAGS, ...extraFlags],
     handleSIGINT: false,
     handleSIGTERM: false,
   });

@@ -1,20 +1,16 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
-
-import { createRandom } from '../../dev/sampleLedger/random';
 import { buildDefaultCategories } from '../../src/domain/categories/defaultCategories';
 import { addDays } from '../../src/domain/dates/calendar';
+import { putRecord } from '../../src/domain/ledger/changes';
 import { fromMinorUnits } from '../../src/domain/money/amounts';
-import { getRecordKind } from '../../src/domain/records/paths';
-import { parseRecordFile } from '../../src/domain/records/recordFiles';
 import {
   ACCOUNT_TYPES,
   FORMAT_VERSION,
-  type LedgerRecord,
   type RecordByKind,
   type RecordKind,
   type Transaction,
 } from '../../src/domain/records/schemas';
+import type { Services } from '../../src/domain/services';
+import { createRandom } from './random';
 
 export type LedgerRecords = { [Kind in RecordKind]: RecordByKind[Kind][] };
 
@@ -97,17 +93,8 @@ export function generateLedger(transactionCount: number, seed: number): LedgerRe
   };
 }
 
-/** Reads a working tree. Without a `ledger.json`, the first account's currency is the home currency. */
-export function readLedger(directory: string): LedgerRecords {
-  const records: LedgerRecords = { settings: [], account: [], category: [], budget: [], bill: [], transaction: [] };
-  for (const path of readdirSync(directory, { recursive: true, encoding: 'utf8' })) {
-    const kind = getRecordKind(path);
-    if (!kind) continue;
-    const { record, problem } = parseRecordFile(kind, readFileSync(join(directory, path), 'utf8'));
-    if (record) (records[kind] as LedgerRecord[]).push(record);
-    else console.error(`Skipped ${path}: ${JSON.stringify(problem)}`);
-  }
-  if (records.transaction.length === 0) throw new Error(`The directory ${directory} holds no valid transaction`);
-  records.settings[0] ??= { formatVersion: FORMAT_VERSION, homeCurrency: records.account[0]?.currency ?? 'GBP' };
-  return records;
+export async function commitLedger({ ledger }: Services, records: LedgerRecords): Promise<void> {
+  const kinds = Object.keys(records) as RecordKind[];
+  const changes = kinds.flatMap((kind) => records[kind].map((record) => putRecord(kind, record)));
+  await ledger.commitChanges(() => ({ message: 'Load the benchmark ledger', records: changes }));
 }
