@@ -39,8 +39,10 @@ async function stageRecordChange(
   const edits: TreeEdit[] = oldFile ? [{ path: oldFile.path, blobId: undefined }] : [];
   if (record) {
     const bytes = sourceFile ? await sourceFile.readBytes() : encodeRecord(kind, record);
-    const path = sourceFile?.path ?? getRecordPath(kind, record);
-    if (path !== oldFile?.path && index.hasRecordFile(path)) throw new AppError('ledger.pathOccupied', { path });
+    const preferredPath = sourceFile?.path ?? getRecordPath(kind, record);
+    // No other file is overwritten. A record that is blocked by one stays where it is.
+    const path = index.hasRecordFile(preferredPath) ? oldFile?.path : preferredPath;
+    if (!path) throw new AppError('ledger.pathOccupied', { path: preferredPath });
     edits.push({ path, blobId: await objects.stageObject('blob', bytes) });
   }
   return { versions: { kind, id, before, after: record }, edits };

@@ -1,14 +1,12 @@
 import { and, between, eq, sql } from 'drizzle-orm';
 
 import { type BudgetPeriod, buildPeriods } from '../../domain/budgets/periods';
-import type { BudgetQueries, Spending, SpendingRange } from '../../domain/budgets/services';
-import { getMonthRange } from '../../domain/dates/months';
+import type { BudgetQueries } from '../../domain/budgets/services';
 import type { Ledger } from '../../domain/ledger/ledger';
 import type { Budget } from '../../domain/records/schemas';
 import type { Database } from '../database/database';
-import { categoryEntries, categoryTotals } from '../database/schema/ledgerIndex';
+import { categoryTotals } from '../database/schema/ledgerIndex';
 import { prepareLazily, sumIntegers } from '../database/statements';
-import { CATEGORY_ENTRY_TOTALS } from './entryTotals';
 
 const { placeholder } = sql;
 
@@ -33,29 +31,7 @@ export function createBudgetQueries(database: Database, ledger: Ledger): BudgetQ
       )
       .prepare(),
   );
-  const getPendingStatement = prepareLazily(() =>
-    database
-      .select({ pendingCount: CATEGORY_ENTRY_TOTALS.pendingCount })
-      .from(categoryEntries)
-      .where(
-        and(
-          eq(categoryEntries.categoryId, placeholder('categoryId')),
-          between(categoryEntries.date, placeholder('startDate'), placeholder('endDate')),
-          eq(categoryEntries.flow, 'spending'),
-        ),
-      )
-      .prepare(),
-  );
   let cache: { budgets: readonly Budget[]; homeCurrency: string; periods: BudgetPeriod[] } | undefined;
-
-  /** The `pendingCount` of a monthly total counts each split, and a budget counts transactions. */
-  function recountPending<Row extends Spending>(row: Row, range: SpendingRange): Row {
-    if (row.pendingCount === 0) return row;
-    const { monthStartDay } = ledger.getSettings();
-    const { startDate } = getMonthRange(range.startMonth, monthStartDay);
-    const { endDate } = getMonthRange(range.endMonth, monthStartDay);
-    return { ...row, ...getPendingStatement().get({ categoryId: range.categoryId, startDate, endDate }) };
-  }
 
   return {
     listPeriods() {
@@ -66,11 +42,7 @@ export function createBudgetQueries(database: Database, ledger: Ledger): BudgetQ
       }
       return cache.periods;
     },
-    listSpending: (month) =>
-      getMonthStatement()
-        .all({ month })
-        .map((row) => recountPending(row, { categoryId: row.categoryId, startMonth: month, endMonth: month })),
-    sumSpending: (range) =>
-      recountPending(getSumStatement().get({ ...range }) ?? { spentMinor: 0, pendingCount: 0 }, range),
+    listSpending: (month) => getMonthStatement().all({ month }),
+    sumSpending: (range) => getSumStatement().get({ ...range }) ?? { spentMinor: 0, pendingCount: 0 },
   };
 }

@@ -120,7 +120,7 @@ export const categoryTotals = sqliteTable(
     month: text('month').notNull(),
     spentMinor: integer('spent_minor').notNull(),
     incomeMinor: integer('income_minor').notNull(),
-    /** Spending entries that await a rate. */
+    /** Transactions whose spending awaits a rate. */
     pendingCount: integer('pending_count').notNull(),
   },
   (table) => [

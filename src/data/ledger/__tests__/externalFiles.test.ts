@@ -40,6 +40,18 @@ it('never overwrites an invalid file', async () => {
   await expect(commitRecords(services, 'transaction', RECORD)).rejects.toMatchObject({ code: 'ledger.pathOccupied' });
 });
 
+it('edits a record in place when an invalid file has its usual path', async () => {
+  const { services } = await createDeviceWithFiles({
+    [PATH]: '{ broken',
+    'transactions/lunch.json': JSON.stringify(RECORD),
+  });
+
+  await commitRecords(services, 'transaction', { ...RECORD, payee: 'Deli' });
+
+  expect(services.ledger.findRecord('transaction', 'lunch').payee).toBe('Deli');
+  expect(services.ledger.listInvalidFiles()).toMatchObject([{ path: PATH }]);
+});
+
 it('counts the file at the usual path when two have the same id', async () => {
   const copyPath = 'transactions/2027/01/a copy.json';
   const device = await createDeviceWithFiles({

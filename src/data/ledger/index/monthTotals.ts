@@ -1,4 +1,4 @@
-import { and, between, eq, isNull, sql } from 'drizzle-orm';
+import { and, between, countDistinct, eq, isNull, sql } from 'drizzle-orm';
 
 import { getMonthOfDate, getMonthRange } from '../../../domain/dates/months';
 import type { Database } from '../../database/database';
@@ -40,13 +40,15 @@ function createMonthTotals(deleteTotal: Statement, insertTotal: Statement): Mont
 }
 
 export function createCategoryTotals(database: Database): MonthTotals {
-  const { categoryId, date, flow, homeMinor } = categoryEntries;
+  const { categoryId, date, flow, homeMinor, transactionId } = categoryEntries;
   const total = database
     .select({
       categoryId,
       month: sql<string>`${MONTH}`.as('month'),
       ...CATEGORY_ENTRY_TOTALS,
-      pendingCount: sumIntegers(sql`${homeMinor} is null and ${flow} = 'spending'`).as('pending_count'),
+      pendingCount: countDistinct(sql`iif(${homeMinor} is null and ${flow} = 'spending', ${transactionId}, null)`).as(
+        'pending_count',
+      ),
     })
     .from(categoryEntries)
     .where(and(eq(categoryId, ID), between(date, START_DATE, END_DATE)))
