@@ -41,5 +41,7 @@ it('makes a commit that adds one JSON file', async () => {
   await pressControl('File it');
   await screen.findByText('Filed');
 
-  expect(runGit(ledgerDirectory, 'log', '-1', '--name-status', '--format=')).toMatch(/^A\ttransactions\/2027\/01\/[\w-]{36}\.json$/);
+  expect(runGit(ledgerDirectory, 'log', '-1', '--name-status', '--format=')).toMatch(
+    /^A\ttransactions\/2027\/01\/[\w-]{36}\.json$/,
+  );
 });
