@@ -4,7 +4,7 @@ import { getRecordPath } from '../../../src/domain/records/paths';
 import { serializeRecord } from '../../../src/domain/records/recordFiles';
 import type { RecordKind } from '../../../src/domain/records/schemas';
 import type { BrowserDevice } from '../../../test/browser/harness/openDevice';
-import { generateLedger } from '../../benchmark/ledgerRecords';
+import { generateLedger } from '../../../dev/sampleLedger/generateLedger';
 import { pickFile } from '../pickFile';
 import type { Scenario } from '../scenario';
 
