@@ -1,7 +1,7 @@
 import { buildTapScenario, type Scenario } from '../scenario';
 
 const ACTIVITY_STEPS = {
-  'activity-list': ['Settings', /^Activity/],
+  'activity-list': ['Settings', /^Activity/, /^Deleted Parking/, 'Back'],
   'activity-edit': ['Settings', /^Activity/, /^Edited Garden Centre/],
   'activity-deleted': ['Settings', /^Activity/, /^Deleted Parking/],
   'activity-record': [/^Garden Centre/, 'History'],

@@ -25,7 +25,8 @@ export async function startPreview(addCleanup: AddCleanup): Promise<string> {
     const path = join(directory, pathname === '/' ? 'index.html' : pathname);
     const headers = {
       'Content-Type': CONTENT_TYPES[extname(path)] ?? 'application/octet-stream',
-      'Cache-Control': 'max-age=3600',
+      // Chromium fails a load when two pages cache the large bundle at once.
+      'Cache-Control': 'no-store',
     };
     fs.readFile(path).then(
       (content) => response.writeHead(200, headers).end(content),

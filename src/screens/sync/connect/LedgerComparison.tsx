@@ -46,7 +46,7 @@ export function LedgerComparison({ preview }: { preview: ConnectionPreview }): R
         />
       ))}
       <TableRow
-        label={t('onboarding.currency.title')}
+        label={t('money.currency')}
         cells={columns.map(({ homeCurrency }) => homeCurrency ?? t('sync.records.none'))}
       />
     </Card>
