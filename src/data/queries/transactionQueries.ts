@@ -137,9 +137,11 @@ export function createTransactionQueries(database: Database): TransactionQueries
     },
     listPayees(search, limit) {
       const { date, payee, payeeKey } = transactions;
-      const isCandidate = search.trim()
-        ? sql`${payeeKey} in (select payee_key from ${searchTexts} where instr(payee_key, ${normalizeText(search)}))`
-        : sql`rowid in (select rowid from ${transactions} order by date desc limit ${RECENT_TRANSACTION_COUNT})`;
+      const latestRowOfEachMatch = sql`
+        select (select rowid from ${transactions} where payee_key = matches.payee_key order by date desc limit 1)
+        from (select distinct payee_key from ${searchTexts} where instr(payee_key, ${normalizeText(search)})) matches`;
+      const latestRows = sql`select rowid from ${transactions} order by date desc limit ${RECENT_TRANSACTION_COUNT}`;
+      const isCandidate = sql`rowid in (${search.trim() ? latestRowOfEachMatch : latestRows})`;
       // Beside max(), SQLite takes a plain column from the row that holds the maximum.
       return database
         .select({ payee, latestDate: max(date) })
