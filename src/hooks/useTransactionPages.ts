@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { isSameValue } from '../domain/records/userFields';
 import type { TransactionFilter, TransactionListItem } from '../domain/transactions/queries';
 import { useDataVersion } from './useQuery';
 import { useServices } from './useServices';
@@ -23,18 +24,22 @@ export function useTransactionPages(filter: TransactionFilter): TransactionPages
   const dataVersion = useDataVersion();
   const filterKey = JSON.stringify(filter);
 
-  function loadPages(minItemCount: number): LoadedPages {
-    return {
-      filterKey,
-      dataVersion,
-      items: transactions.listTransactions({ filter, limit: Math.max(PAGE_SIZE, minItemCount) }),
-    };
+  /** An unchanged item keeps its identity, so that its row does not render again. */
+  function loadPages(previousItems: readonly TransactionListItem[]): LoadedPages {
+    const previousById = new Map(previousItems.map((item) => [item.id, item]));
+    const items = transactions
+      .listTransactions({ filter, limit: Math.max(PAGE_SIZE, previousItems.length) })
+      .map((item) => {
+        const previousItem = previousById.get(item.id);
+        return previousItem && isSameValue(previousItem, item) ? previousItem : item;
+      });
+    return { filterKey, dataVersion, items };
   }
 
-  const [pages, setPages] = useState(() => loadPages(0));
+  const [pages, setPages] = useState(() => loadPages([]));
   const { items } = pages;
-  if (pages.filterKey !== filterKey) setPages(loadPages(0));
-  else if (pages.dataVersion !== dataVersion) setPages(loadPages(items.length));
+  if (pages.filterKey !== filterKey) setPages(loadPages([]));
+  else if (pages.dataVersion !== dataVersion) setPages(loadPages(items));
 
   return {
     items,
