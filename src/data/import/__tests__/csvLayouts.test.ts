@@ -4,6 +4,11 @@ import { parseStatement } from '../parseStatement';
 const EXPECTED_ROWS = ['2027-02-05 -12.40 Corner Bakery', '2027-02-19 1500.00 Harbour Works'];
 
 const LAYOUTS = {
+  'a posting date before the transaction date': [
+    'Post Date,Transaction Date,Description,Amount',
+    '2027-02-08,2027-02-05,Corner Bakery,-12.40',
+    '2027-02-22,2027-02-19,Harbour Works,1500.00',
+  ],
   'a title, empty rows and a footer': [
     'Account;Everyday',
     'Printed;20.02.2027;1.587,60',

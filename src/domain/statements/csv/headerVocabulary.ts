@@ -43,6 +43,7 @@ function buildRule(patterns: string[], exclusion?: string): HeaderRule {
 const HEADER_RULES: Record<ColumnRole, HeaderRule> = {
   date: buildRule([
     'completed',
+    '^trans(action|.)? ?date',
     `^(?!.*(${VALUE_DATE})).*(${DATE})`,
     `${DATE}|time|^day$|period|created|posted|buchung$`,
     'valuta|wertstellung',
