@@ -39,7 +39,7 @@ const transactionSchema = z
     accountId: idField,
     accountAmount: amountField.optional(),
     isAccountAmountEstimated: z.boolean().optional(),
-    transfer: z.object({ accountId: idField, amount: amountField }).optional(),
+    transfer: z.object({ accountId: idField, amount: amountField, currency: currencyField.optional() }).optional(),
     categoryId: idField.optional(),
     splits: z.array(splitSchema).max(MAX_SPLIT_COUNT, { abort: true }).optional(),
     tags: z.array(z.string()).optional(),

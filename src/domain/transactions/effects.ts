@@ -88,7 +88,10 @@ function listAccountEntries(
   const sign = amountMinor > 0 ? 1 : -1;
   const isForeign = accountCurrencies.get(accountId) !== currency;
   const ownEntry = buildEntry(accountId, isForeign ? accountAmount : undefined, sign);
-  return transfer ? [ownEntry, buildEntry(transfer.accountId, transfer.amount, -sign)] : [ownEntry];
+  if (!transfer) return [ownEntry];
+  // Another device may have changed the other account's currency while it was still unused.
+  const isStale = transfer.currency && transfer.currency !== accountCurrencies.get(transfer.accountId);
+  return [ownEntry, buildEntry(transfer.accountId, isStale ? undefined : transfer.amount, -sign)];
 }
 
 export function computeEffects(transaction: Transaction, context: LedgerContext): TransactionEffects {

@@ -197,7 +197,12 @@ export function parseTransactionForm(
     currency,
     accountAmount: accountAmount && applySign(accountAmount),
     transfer: transferAccountId
-      ? { ...original?.transfer, accountId: transferAccountId, amount: transferAmount ?? amount }
+      ? {
+          ...original?.transfer,
+          accountId: transferAccountId,
+          amount: transferAmount ?? amount,
+          currency: context.findAccountCurrency(transferAccountId),
+        }
       : undefined,
     categoryId: (hasCategory(type) && !splits && values.categoryId) || undefined,
     splits: splits?.map((split, index) => ({

@@ -21,6 +21,7 @@ export function FieldsCard({ transaction }: CardProps): ReactElement {
   const { amount, currency, note, splits, tags, transfer } = transaction;
   const [ownSide, otherSide] = amount.startsWith('-') ? (['from', 'to'] as const) : (['to', 'from'] as const);
   const transferAccount = findAccount(transfer?.accountId);
+  const transferCurrency = transfer?.currency ?? transferAccount?.currency ?? currency;
 
   return (
     <RowCard>
@@ -41,11 +42,11 @@ export function FieldsCard({ transaction }: CardProps): ReactElement {
           value={getAccountName(transfer.accountId)}
         />
       )}
-      {transfer && transferAccount && transferAccount.currency !== currency && (
+      {transfer && transferAccount && transferCurrency !== currency && (
         <FieldRow
           icon="cash-outline"
           label={t('transactions.fields.transferAmount', { account: transferAccount.name })}
-          value={formatMoney(toMinorUnits(transfer.amount, transferAccount.currency), transferAccount.currency, {
+          value={formatMoney(toMinorUnits(transfer.amount, transferCurrency), transferCurrency, {
             sign: 'never',
           })}
         />

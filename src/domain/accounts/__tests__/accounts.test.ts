@@ -53,6 +53,17 @@ describe('a balance', () => {
     expect(listBalances(services)).toContainEqual(expect.objectContaining({ accountId: 'late', amountMinor: -7400 }));
   });
 
+  it("leaves out a transfer that was received in the account's earlier currency", async () => {
+    const transfer = { accountId: 'yen', amount: '40.00', currency: 'GBP' };
+    const { services } = await createAccount({}, { kind: 'transfer', transfer });
+
+    await commitRecords(services, 'account', buildAccount({ id: 'yen', currency: 'JPY' }));
+
+    expect(listBalances(services)).toContainEqual(
+      expect.objectContaining({ accountId: 'yen', amountMinor: 0, pendingCount: 1 }),
+    );
+  });
+
   it('runs back from the latest transaction', async () => {
     const { services, account } = await createAccount(
       {},

@@ -32,7 +32,7 @@ function convertToTransfer(services: ImportServices, target: Transaction, row: T
     currency: row.currency,
     accountId: payer.accountId,
     accountAmount: undefined,
-    transfer: { accountId: recipient.accountId, amount },
+    transfer: { accountId: recipient.accountId, amount, currency: row.currency },
     categoryId: undefined,
     rateSource: undefined,
   };

@@ -40,7 +40,7 @@ it.each([
 it('keeps what the other account received in a transfer across currencies', () => {
   const { transfer } = parseValues({ type: 'transfer', transferAccountId: 'euro', transferAmount: '46.2' });
 
-  expect(transfer).toEqual({ accountId: 'euro', amount: '46.20' });
+  expect(transfer).toEqual({ accountId: 'euro', amount: '46.20', currency: 'EUR' });
 });
 
 it('drops the category and splits of a transfer', () => {
