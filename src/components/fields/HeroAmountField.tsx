@@ -2,9 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text as NativeText, StyleSheet, View } from 'react-native';
 
-import { toMinorUnits } from '../../domain/money/amounts';
 import { formatSign } from '../../domain/money/formatMoney';
-import { type DecimalMark, parsePositiveAmount } from '../../domain/money/parseAmount';
+import { readMinorUnits } from '../../domain/money/parseAmount';
 import { useFormatter } from '../../hooks/useFormatter';
 import { RADII, SIZES, SPACING, useTheme } from '../../theme';
 import { Chip } from '../controls/Chip';
@@ -25,15 +24,6 @@ export interface HeroAmountFieldProps extends Omit<InputProps, 'onFocusChange' |
   onCurrencyPress?(): void;
   hint?: string;
   error?: string;
-}
-
-/** Returns undefined for invalid `text`, which the form's validation reports. */
-function readMinorUnits(text: string, currency: string, decimalMark: DecimalMark): number | undefined {
-  try {
-    return toMinorUnits(parsePositiveAmount(text, currency, decimalMark), currency);
-  } catch {
-    return undefined;
-  }
 }
 
 /** The amount that dominates a form. It shows the text as typed while focused or invalid, and formatted otherwise. */
@@ -60,8 +50,8 @@ export function HeroAmountField({
   const text = inputProps.value || placeholder;
   const fittedStyle = useFittedAmountStyle('hero', (prefix + text + zero.suffix).length);
   const textStyle = [fittedStyle, { color: direction === 'inflow' ? colors.positive : colors.text }];
-  const minorUnits = isFocused ? undefined : readMinorUnits(inputProps.value, currency, decimalMark);
-  const isFormatted = minorUnits !== undefined;
+  const { minorUnits } = readMinorUnits(inputProps.value, currency, decimalMark);
+  const isFormatted = !isFocused && minorUnits > 0;
 
   function renderText(content: string, isSpacer = false): ReactElement {
     return (
