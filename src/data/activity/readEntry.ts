@@ -18,7 +18,7 @@ export interface FileMove {
 /** Resolves to the first parent, unless the history on this device ends at `commitId`. */
 export async function findParentId({ objects }: Repository, commitId: string): Promise<string | undefined> {
   const [parentId] = (await readCommit(objects, commitId)).parentIds;
-  return parentId && (await objects.findObject(parentId)) && parentId;
+  return parentId && (await objects.hasObject(parentId)) ? parentId : undefined;
 }
 
 /** Pairs the changed record files by file name, so that none has to be read. `ledger.json` comes first. */
