@@ -40,7 +40,7 @@ function listAutomaticFields({ rateSource, isAccountAmountEstimated }: Transacti
 }
 
 /** Returns the fields of `record` that a person chose, unknown ones included: no timestamps or automatic conversion. */
-export function getUserFields(kind: RecordKind, record: LedgerRecord): Record<string, unknown> {
+function getUserFields(kind: RecordKind, record: LedgerRecord): Record<string, unknown> {
   const automaticFields = kind === 'transaction' ? listAutomaticFields(record as Transaction) : [];
   return Object.fromEntries(
     Object.entries(record).filter(([field, value]) => value !== undefined && !automaticFields.includes(field)),
